@@ -25,9 +25,11 @@ const TEST_CODE = ['**/*.test.{ts,tsx}', '**/*.contract.ts', '**/testing/**', 'e
 const PLATFORM_SUFFIXES = ['', '.native', '.ios', '.android', '.web'];
 
 const importableBy = (feature) => [
-  feature,
-  ...(COMPOSERS.includes(feature) ? OWNERS : ['preferences']),
-  ...(EDGES_WITHIN_A_ROW[feature] ?? []),
+  ...new Set([
+    feature,
+    ...(COMPOSERS.includes(feature) ? OWNERS : ['preferences']),
+    ...(EDGES_WITHIN_A_ROW[feature] ?? []),
+  ]),
 ];
 
 // Read from disk, so that a new feature is held too until it is given a row.
@@ -36,7 +38,7 @@ const zones = [
     target: `src/features/${feature}`,
     from: 'src/features',
     except: importableBy(feature),
-    message: `Features that ${feature} may import: ${[...new Set(importableBy(feature))].join(', ')}.`,
+    message: `Features that ${feature} may import: ${importableBy(feature).join(', ')}.`,
   })),
   {
     target: ['src/features', 'src/shared'],
@@ -126,8 +128,8 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [REACT_AND_DEVICE_PACKAGES] }] },
   },
   {
-    // Screens load lazily, and Jest's mock factories cannot use imports.
-    files: ['src/app/**', ...TEST_CODE],
+    // Screens load lazily, NativeWind's preset has no types, and Jest's mocks cannot import.
+    files: ['src/app/**', 'tailwind.config.ts', ...TEST_CODE],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
