@@ -1,0 +1,219 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql, type SelectQueryBuilder } from 'kysely';
+
+import type { Database, Tables } from '../database/tables';
+import { DAY, MINUTE, type Clock } from '../time';
+import { digest, newToken } from './tokens';
+
+export const RESET_LINK_MINUTES = 30;
+export const RESET_LINK_LIFE = RESET_LINK_MINUTES * MINUTE;
+const SESSION_LIFE = 365 * DAY;
+const KNOWN_ADDRESS_LIFE = 90 * DAY;
+const DELETION_MEMORY = 30 * DAY;
+
+export type Account = Tables['accounts'];
+
+export interface Session {
+  account: Account;
+  token: string;
+}
+
+/** Every query on accounts. Tokens come in and go out in clear, and are stored only as hashes. */
+export class AccountStore {
+  constructor(
+    private readonly database: Database,
+    private readonly now: Clock,
+  ) {}
+
+  findByEmail(email: string): Promise<Account | undefined> {
+    return this.accounts().where('email', '=', email).executeTakeFirst();
+  }
+
+  findByResetToken(token: string): Promise<Account | undefined> {
+    return this.accounts()
+      .where('id', 'in', this.ownerOf('reset_tokens', token))
+      .executeTakeFirst();
+  }
+
+  /** Nothing if the address is taken. */
+  create(email: string, passwordHash: string, address: string): Promise<Session | undefined> {
+    return this.database.transaction().execute(async (transaction) => {
+      const account = await transaction
+        .insertInto('accounts')
+        .values({ id: randomUUID(), email, password_hash: passwordHash, created_at: this.now() })
+        .onConflict((conflict) => conflict.column('email').doNothing())
+        .returningAll()
+        .executeTakeFirst();
+      return account && this.addSession(transaction, account, address);
+    });
+  }
+
+  openSession(account: Account, address: string): Promise<Session | undefined> {
+    return this.ifUnchanged(account, (transaction) =>
+      this.addSession(transaction, account, address),
+    );
+  }
+
+  async endSession(token: string): Promise<void> {
+    await this.database.deleteFrom('sessions').where('token_hash', '=', digest(token)).execute();
+  }
+
+  async knowsAddress(email: string, address: string): Promise<boolean> {
+    const match = await this.accounts()
+      .innerJoin('known_addresses', 'account_id', 'id')
+      .where('email', '=', email)
+      .where('address_hash', '=', digest(email, address))
+      .where('expires_at', '>', this.now())
+      .executeTakeFirst();
+    return match !== undefined;
+  }
+
+  /** Earlier links stay valid, so that a stranger's request cannot spoil the owner's. */
+  issueResetToken(account: Account): Promise<string | undefined> {
+    return this.ifUnchanged(account, (transaction) =>
+      this.addToken(transaction, 'reset_tokens', account, RESET_LINK_LIFE),
+    );
+  }
+
+  /** Ends everything that the old password had opened. */
+  async changePassword(account: Account, passwordHash: string, address: string): Promise<boolean> {
+    const isChanged = await this.ifUnchanged(account, async (transaction) => {
+      await transaction
+        .updateTable('accounts')
+        .set({ password_hash: passwordHash })
+        .where('id', '=', account.id)
+        .execute();
+      for (const table of ['sessions', 'reset_tokens', 'known_addresses'] as const) {
+        await transaction.deleteFrom(table).where('account_id', '=', account.id).execute();
+      }
+      await this.rememberAddress(transaction, account, address);
+      return true;
+    });
+    return isChanged ?? false;
+  }
+
+  /** Keeps the first start, held between the account's creation and now. Renews the session. */
+  async recordTrialStart(token: string, startedAt: number): Promise<number | undefined> {
+    const start = Math.min(startedAt, this.now());
+    const heldStart = sql`case when created_at > ${start} then created_at else ${start} end`;
+    const account = await this.database
+      .updateTable('accounts')
+      .set({ trial_started_at: sql`coalesce(trial_started_at, ${heldStart})` })
+      .where('id', 'in', this.ownerOf('sessions', token))
+      .returning('trial_started_at')
+      .$narrowType<{ trial_started_at: number }>()
+      .executeTakeFirst();
+    if (!account) return undefined;
+    await this.database
+      .updateTable('sessions')
+      .set({ expires_at: this.now() + SESSION_LIFE })
+      .where('token_hash', '=', digest(token))
+      .execute();
+    return account.trial_started_at;
+  }
+
+  async delete({ id, password_hash }: Account): Promise<boolean> {
+    const { numDeletedRows } = await this.database
+      .deleteFrom('accounts')
+      .where('id', '=', id)
+      .where('password_hash', '=', password_hash)
+      .executeTakeFirstOrThrow();
+    return numDeletedRows > 0;
+  }
+
+  /** True if this token has deleted its account, now or lately. */
+  deleteBySession(token: string): Promise<boolean> {
+    return this.database.transaction().execute(async (transaction) => {
+      const { numDeletedRows } = await transaction
+        .deleteFrom('accounts')
+        .where('id', 'in', this.ownerOf('sessions', token))
+        .executeTakeFirstOrThrow();
+      if (numDeletedRows > 0) {
+        await transaction
+          .insertInto('deletions')
+          .values({ token_hash: digest(token), expires_at: this.now() + DELETION_MEMORY })
+          .execute();
+      }
+      const deletion = await transaction
+        .selectFrom('deletions')
+        .select('token_hash')
+        .where('token_hash', '=', digest(token))
+        .where('expires_at', '>', this.now())
+        .executeTakeFirst();
+      return deletion !== undefined;
+    });
+  }
+
+  private accounts(): SelectQueryBuilder<Tables, 'accounts', Account> {
+    return this.database.selectFrom('accounts').selectAll('accounts');
+  }
+
+  private ownerOf(
+    table: 'sessions' | 'reset_tokens',
+    token: string,
+  ): SelectQueryBuilder<Tables, 'sessions' | 'reset_tokens', { account_id: string }> {
+    return this.database
+      .selectFrom(table)
+      .select('account_id')
+      .where('token_hash', '=', digest(token))
+      .where('expires_at', '>', this.now());
+  }
+
+  /**
+   * Hashing is slow, and meanwhile a reset or a deletion may land. This locks the account's row
+   * (by a write, which both databases understand) and works only if the password still stands.
+   */
+  private ifUnchanged<Result>(
+    { id, password_hash }: Account,
+    work: (transaction: Database) => Promise<Result>,
+  ): Promise<Result | undefined> {
+    return this.database.transaction().execute(async (transaction) => {
+      const { numUpdatedRows } = await transaction
+        .updateTable('accounts')
+        .set({ password_hash })
+        .where('id', '=', id)
+        .where('password_hash', '=', password_hash)
+        .executeTakeFirstOrThrow();
+      return numUpdatedRows > 0 ? work(transaction) : undefined;
+    });
+  }
+
+  private async addSession(
+    transaction: Database,
+    account: Account,
+    address: string,
+  ): Promise<Session> {
+    await this.rememberAddress(transaction, account, address);
+    return { account, token: await this.addToken(transaction, 'sessions', account, SESSION_LIFE) };
+  }
+
+  private async addToken(
+    transaction: Database,
+    table: 'sessions' | 'reset_tokens',
+    account: Account,
+    life: number,
+  ): Promise<string> {
+    const token = newToken();
+    await transaction
+      .insertInto(table)
+      .values({ token_hash: digest(token), account_id: account.id, expires_at: this.now() + life })
+      .execute();
+    return token;
+  }
+
+  private async rememberAddress(
+    transaction: Database,
+    { id, email }: Account,
+    address: string,
+  ): Promise<void> {
+    const expires_at = this.now() + KNOWN_ADDRESS_LIFE;
+    await transaction
+      .insertInto('known_addresses')
+      .values({ account_id: id, address_hash: digest(email, address), expires_at })
+      .onConflict((conflict) =>
+        conflict.columns(['account_id', 'address_hash']).doUpdateSet({ expires_at }),
+      )
+      .execute();
+  }
+}
