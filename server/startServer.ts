@@ -66,8 +66,7 @@ export async function startServer(
     // The web build stays out, since its test store gives the subscription away.
     app.setNotFoundHandler(() => Promise.reject(new Refusal('notFound')));
   } else {
-    // Silences the plugin's warning about a missing folder, which is usual before the first build.
-    app.register((web) => serveWebBuild(web, settings.WEB_DIR), { logLevel: 'error' });
+    app.register((web) => serveWebBuild(web, settings.WEB_DIR));
   }
 
   try {

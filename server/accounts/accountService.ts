@@ -71,11 +71,11 @@ export class AccountService {
     return account;
   }
 
+  /** No limit applies, so that nobody can keep the holder of a link from using it. */
   async finishReset(token: string, password: string, address: string): Promise<void> {
     const { store, limiter, hasher } = this.parts;
     const account = await this.resetLinkOwner(token);
     refuseCommonPassword(password);
-    await limiter.spend(['RESETS_PER_ADDRESS', address]);
     const isChanged = await store.changePassword(account, await hasher.hash(password), address);
     if (!isChanged) throw new Refusal('expiredLink');
     await limiter.clear(['LOGINS_PER_ACCOUNT_AND_ADDRESS', account.email, address]);

@@ -5,7 +5,7 @@ import { Refusal } from '../refusal';
 import { newToken } from './tokens';
 
 /** OWASP's parameters for Argon2id, the library's default algorithm: 19 MiB, two passes. */
-const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
+export const ARGON2 = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 /** A longer queue would outlast the app's ten seconds, so its work would be for nobody. */
 const MAX_QUEUED_HASHES = 1000;
 

@@ -31,6 +31,12 @@ function isAppRoute({ method, url }: FastifyRequest): boolean {
 }
 
 export async function serveWebBuild(app: FastifyInstance, webDir: string): Promise<void> {
+  if (!existsSync(webDir)) {
+    const message = 'There is no web build. Run "npm run build", then start the server again.';
+    app.setNotFoundHandler(() => Promise.reject(new Refusal('notFound', { message })));
+    return;
+  }
+
   await app.register(fastifyStatic, {
     root: webDir,
     dotfiles: 'ignore',
@@ -47,9 +53,6 @@ export async function serveWebBuild(app: FastifyInstance, webDir: string): Promi
 
   app.setNotFoundHandler(async (request, reply) => {
     if (!isAppRoute(request)) throw new Refusal('notFound');
-    if (!existsSync(path.join(webDir, 'index.html'))) {
-      throw new Refusal('notFound', { message: 'There is no web build yet. Run: npm run build' });
-    }
     return reply.sendFile('index.html');
   });
 }
