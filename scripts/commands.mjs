@@ -5,7 +5,7 @@ import path from 'node:path';
 
 /** Expo then needs no network and no account, reports nothing and opens no window of its own. */
 export const EXPO_SETTINGS = {
-  EXPO_OFFLINE: '1',
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE || '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
 };
