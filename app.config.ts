@@ -9,17 +9,6 @@ const MINT = '#24A88C';
 /** Names of the billing adapters that charge through the app stores. See docs/billing.md. */
 const STORE_BILLING_ADAPTERS: readonly string[] = [];
 
-/** Asked for by Expo's template or by libraries, for features that this app does not use. */
-const UNUSED_ANDROID_PERMISSIONS = [
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.USE_BIOMETRIC',
-  'android.permission.USE_FINGERPRINT',
-  'com.google.android.c2dm.permission.RECEIVE',
-  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
-];
-
 /** Everything in these settings that must not reach an app store. */
 export function storeBuildProblems(
   settings: Settings,
@@ -87,7 +76,6 @@ export function describeApp({ forStore }: { forStore: boolean }): ExpoConfig {
         'android.permission.RECEIVE_BOOT_COMPLETED',
         'android.permission.SCHEDULE_EXACT_ALARM',
       ],
-      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     web: {
       bundler: 'metro',
@@ -99,6 +87,7 @@ export function describeApp({ forStore }: { forStore: boolean }): ExpoConfig {
     plugins: [
       './plugins/withAndroidStorageCap.ts',
       './plugins/withoutAndroidBackup.ts',
+      './plugins/withoutUnusedPermissions.ts',
       ['./plugins/withAndroidCleartext.ts', { allowed: !forStore }],
       // Changes to one file run last to first, so this has to stand before expo-notifications.
       './plugins/withoutPushEntitlement.ts',
