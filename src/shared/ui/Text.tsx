@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+
+const VARIANTS = {
+  display: 'font-regular text-display',
+  title: 'font-regular text-title',
+  heading: 'font-regular text-heading',
+  body: 'font-regular text-body',
+  strong: 'font-medium text-body',
+  small: 'font-regular text-small',
+  label: 'font-medium text-small',
+  caption: 'font-regular text-caption',
+};
+
+const TONES = {
+  ink: 'text-ink',
+  muted: 'text-muted',
+  accent: 'text-accent',
+  alert: 'text-alert',
+  water: 'text-water-ink',
+  onMint: 'text-on-mint',
+  onHeader: 'text-on-header',
+  onToast: 'text-on-toast',
+};
+
+export type Tone = keyof typeof TONES;
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+  /** Makes it a heading of this level for screen readers. */
+  level?: 1 | 2;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  level,
+  className = '',
+  ...rest
+}: Props): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      {...rest}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+    />
+  );
+}
