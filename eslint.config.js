@@ -128,8 +128,8 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: [REACT_AND_DEVICE_PACKAGES] }] },
   },
   {
-    // Screens load lazily, NativeWind's preset has no types, and Jest's mocks cannot import.
-    files: ['src/app/**', 'tailwind.config.ts', ...TEST_CODE],
+    // Screens load lazily, and Jest's mock factories cannot use imports.
+    files: ['src/app/**', ...TEST_CODE],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
