@@ -15,9 +15,7 @@ import { resetMail } from './mail/resetMail';
 import { addPageRoutes } from './pages/pageRoutes';
 import { Refusal } from './refusal';
 import { isProduction, type Settings } from './settings';
-import { MINUTE, type Clock } from './time';
-
-const SWEEP_INTERVAL = 10 * MINUTE;
+import { HOUR, type Clock } from './time';
 
 interface RunningServer {
   port: number;
@@ -49,7 +47,7 @@ export async function startServer(
   });
 
   const sweep = (): void => background.later(() => sweepExpired(database, now()));
-  const sweeper = setInterval(sweep, SWEEP_INTERVAL);
+  const sweeper = setInterval(sweep, HOUR);
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
     await background.settled();

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 
+import { isPostgres, unflushed } from '../database/dialects';
 import type { Database, Tables } from '../database/tables';
 import { DAY, MINUTE, type Clock } from '../time';
 import { digest, newToken } from './tokens';
@@ -50,9 +51,7 @@ export class AccountStore {
   }
 
   openSession(account: Account, address: string): Promise<Session | undefined> {
-    return this.ifUnchanged(account, (transaction) =>
-      this.addSession(transaction, account, address),
-    );
+    return this.addSession(this.database, account, address);
   }
 
   async endSession(token: string): Promise<void> {
@@ -71,26 +70,26 @@ export class AccountStore {
 
   /** Earlier links stay valid, so that a stranger's request cannot spoil the owner's. */
   issueResetToken(account: Account): Promise<string | undefined> {
-    return this.ifUnchanged(account, (transaction) =>
-      this.addToken(transaction, 'reset_tokens', account, RESET_LINK_LIFE),
-    );
+    return this.addToken(this.database, 'reset_tokens', account, RESET_LINK_LIFE);
   }
 
-  /** Ends everything that the old password had opened. */
-  async changePassword(account: Account, passwordHash: string, address: string): Promise<boolean> {
-    const isChanged = await this.ifUnchanged(account, async (transaction) => {
-      await transaction
+  /** Ends everything that the old password had opened. False if another change came first. */
+  changePassword(account: Account, passwordHash: string, address: string): Promise<boolean> {
+    return this.database.transaction().execute(async (transaction) => {
+      const changed = await transaction
         .updateTable('accounts')
         .set({ password_hash: passwordHash })
         .where('id', '=', account.id)
-        .execute();
+        .where('password_hash', '=', account.password_hash)
+        .returningAll()
+        .executeTakeFirst();
+      if (!changed) return false;
       for (const table of ['sessions', 'reset_tokens', 'known_addresses'] as const) {
         await transaction.deleteFrom(table).where('account_id', '=', account.id).execute();
       }
-      await this.rememberAddress(transaction, account, address);
+      await this.rememberAddress(transaction, changed, address);
       return true;
     });
-    return isChanged ?? false;
   }
 
   /** Keeps the first start, held between the account's creation and now. Renews the session. */
@@ -161,59 +160,63 @@ export class AccountStore {
   }
 
   /**
-   * Hashing is slow, and meanwhile a reset or a deletion may land. This locks the account's row
-   * (by a write, which both databases understand) and works only if the password still stands.
+   * A row to insert for the account, or none if a reset or a deletion landed while its password
+   * was being checked. PostgreSQL needs the lock to see one that is under way; SQLite has one writer.
    */
-  private ifUnchanged<Result>(
+  private rowIfUnchanged(
     { id, password_hash }: Account,
-    work: (transaction: Database) => Promise<Result>,
-  ): Promise<Result | undefined> {
-    return this.database.transaction().execute(async (transaction) => {
-      const { numUpdatedRows } = await transaction
-        .updateTable('accounts')
-        .set({ password_hash })
-        .where('id', '=', id)
-        .where('password_hash', '=', password_hash)
-        .executeTakeFirstOrThrow();
-      return numUpdatedRows > 0 ? work(transaction) : undefined;
-    });
+    hash: string,
+    life: number,
+  ): Expression<unknown> {
+    return this.database
+      .selectFrom('accounts')
+      .select(['id', sql.val(hash).as('hash'), sql.val(this.now() + life).as('expires_at')])
+      .where('id', '=', id)
+      .where('password_hash', '=', password_hash)
+      .$if(isPostgres(this.database), (query) => query.forShare());
   }
 
   private async addSession(
-    transaction: Database,
+    database: Database,
     account: Account,
     address: string,
-  ): Promise<Session> {
-    await this.rememberAddress(transaction, account, address);
-    return { account, token: await this.addToken(transaction, 'sessions', account, SESSION_LIFE) };
+  ): Promise<Session | undefined> {
+    await this.rememberAddress(database, account, address);
+    const token = await this.addToken(database, 'sessions', account, SESSION_LIFE);
+    return token === undefined ? undefined : { account, token };
   }
 
   private async addToken(
-    transaction: Database,
+    database: Database,
     table: 'sessions' | 'reset_tokens',
     account: Account,
     life: number,
-  ): Promise<string> {
+  ): Promise<string | undefined> {
     const token = newToken();
-    await transaction
+    const { numInsertedOrUpdatedRows } = await database
       .insertInto(table)
-      .values({ token_hash: digest(token), account_id: account.id, expires_at: this.now() + life })
-      .execute();
-    return token;
+      .columns(['account_id', 'token_hash', 'expires_at'])
+      .expression(this.rowIfUnchanged(account, digest(token), life))
+      .modifyEnd(unflushed)
+      .executeTakeFirstOrThrow();
+    return numInsertedOrUpdatedRows ? token : undefined;
   }
 
   private async rememberAddress(
-    transaction: Database,
-    { id, email }: Account,
+    database: Database,
+    account: Account,
     address: string,
   ): Promise<void> {
-    const expires_at = this.now() + KNOWN_ADDRESS_LIFE;
-    await transaction
+    await database
       .insertInto('known_addresses')
-      .values({ account_id: id, address_hash: digest(email, address), expires_at })
+      .columns(['account_id', 'address_hash', 'expires_at'])
+      .expression(this.rowIfUnchanged(account, digest(account.email, address), KNOWN_ADDRESS_LIFE))
       .onConflict((conflict) =>
-        conflict.columns(['account_id', 'address_hash']).doUpdateSet({ expires_at }),
+        conflict
+          .columns(['account_id', 'address_hash'])
+          .doUpdateSet({ expires_at: sql`excluded.expires_at` }),
       )
+      .modifyEnd(unflushed)
       .execute();
   }
 }

@@ -1,6 +1,13 @@
+import { sql } from 'kysely';
+
 import { sweepExpired } from '../database/tables';
 import { countOf, diarist, guess, statuses, times } from '../testing/client';
-import { onEachDatabase } from '../testing/harness';
+import {
+  createSite as createSiteOn,
+  eventually,
+  onEachDatabase,
+  POSTGRES_URL,
+} from '../testing/harness';
 import { DAY, HOUR } from '../time';
 import { AccountStore } from './accountStore';
 
@@ -151,3 +158,22 @@ onEachDatabase((createSite) => {
     });
   });
 });
+
+if (POSTGRES_URL) {
+  it('opens no session while a change of password is under way on PostgreSQL', async () => {
+    const site = await createSiteOn(POSTGRES_URL);
+    const server = await site.start();
+    await server.signUp();
+    const database = await site.connect();
+    const waiting = sql`select 1 from pg_stat_activity
+      where datname = current_database() and wait_event_type = 'Lock'`;
+
+    let login, isAnswered;
+    await database.transaction().execute(async (change) => {
+      await change.updateTable('accounts').set({ password_hash: 'another' }).execute();
+      login = server.logIn().finally(() => (isAnswered = true));
+      await eventually(async () => isAnswered || (await waiting.execute(database)).rows[0]);
+    });
+    expect((await login).status).toBe(401);
+  });
+}

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { unflushed } from '../database/dialects';
 import type { Database } from '../database/tables';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
@@ -56,6 +57,7 @@ export function createRateLimiter(database: Database, settings: Settings, now: C
           }),
         )
         .returning(['uses', 'expires_at'])
+        .modifyEnd(unflushed)
         .executeTakeFirstOrThrow();
       const allowed = Math.ceil(settings[`LIMIT_${limit}`] * settings.RATE_LIMIT_FACTOR);
       if (uses > allowed && !(await isExempt?.())) throw throttled(expires_at - time);
@@ -65,6 +67,7 @@ export function createRateLimiter(database: Database, settings: Settings, now: C
       await database
         .deleteFrom('rate_counters')
         .where('key_hash', '=', digest(...counter))
+        .modifyEnd(unflushed)
         .execute();
     },
   };

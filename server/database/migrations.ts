@@ -1,5 +1,6 @@
-import { Migrator, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+import { Migrator, sql, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
 
+import { isPostgres } from './dialects';
 import type { Database } from './tables';
 
 type Column = ColumnDefinitionBuilder;
@@ -9,7 +10,8 @@ const key = (column: Column): Column => column.notNull().primaryKey();
 const owner = (column: Column): Column =>
   column.notNull().references('accounts.id').onDelete('cascade');
 
-async function createAccountTables({ schema }: Kysely<unknown>): Promise<void> {
+async function createAccountTables(database: Kysely<unknown>): Promise<void> {
+  const { schema } = database;
   await schema
     .createTable('accounts')
     .addColumn('id', 'text', key)
@@ -50,9 +52,8 @@ async function createAccountTables({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn('expires_at', 'bigint', required)
     .execute();
 
-  for (const table of ['sessions', 'known_addresses', 'rate_counters']) {
-    await schema.createIndex(`${table}_by_expiry`).on(table).column('expires_at').execute();
-  }
+  // Counters are written four times a login, and a crash may as well clear them.
+  if (isPostgres(database)) await sql`alter table rate_counters set unlogged`.execute(database);
 }
 
 /** Run in the order of their names. Add to the list; never edit one that was deployed. */

@@ -33,7 +33,7 @@ export const EXPIRING_TABLES = [
   'rate_counters',
 ] as const;
 
-/** Only frees space: every query checks expiry for itself. */
+/** Only frees space: every query checks expiry for itself. A rare scan costs less than an index. */
 export async function sweepExpired(database: Database, now: number): Promise<void> {
   for (const table of EXPIRING_TABLES) {
     await database.deleteFrom(table).where('expires_at', '<=', now).execute();
