@@ -13,6 +13,9 @@ const SESSION_LIFE = 365 * DAY;
 const KNOWN_ADDRESS_LIFE = 90 * DAY;
 const DELETION_MEMORY = 30 * DAY;
 
+/** Not `*`: a newer instance that adds a column would break this one's prepared queries. */
+const ACCOUNT_COLUMNS = ['id', 'email', 'password_hash', 'created_at', 'trial_started_at'] as const;
+
 export type Account = Tables['accounts'];
 
 export interface Session {
@@ -44,7 +47,7 @@ export class AccountStore {
         .insertInto('accounts')
         .values({ id: randomUUID(), email, password_hash: passwordHash, created_at: this.now() })
         .onConflict((conflict) => conflict.column('email').doNothing())
-        .returningAll()
+        .returning(ACCOUNT_COLUMNS)
         .executeTakeFirst();
       return account && this.addSession(transaction, account, address);
     });
@@ -81,7 +84,7 @@ export class AccountStore {
         .set({ password_hash: passwordHash })
         .where('id', '=', account.id)
         .where('password_hash', '=', account.password_hash)
-        .returningAll()
+        .returning(ACCOUNT_COLUMNS)
         .executeTakeFirst();
       if (!changed) return false;
       for (const table of ['sessions', 'reset_tokens', 'known_addresses'] as const) {
@@ -145,7 +148,7 @@ export class AccountStore {
   }
 
   private accounts(): SelectQueryBuilder<Tables, 'accounts', Account> {
-    return this.database.selectFrom('accounts').selectAll('accounts');
+    return this.database.selectFrom('accounts').select(ACCOUNT_COLUMNS);
   }
 
   private ownerOf(
