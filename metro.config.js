@@ -10,6 +10,11 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+// A module is run when it is first used, so a launch runs only what Today needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = withNativeWind(config, {
   input: './src/app/global.css',
   configPath: './tailwind.config.ts',

@@ -15,7 +15,6 @@ const HALF_STEPS = Array.from({ length: 129 }, (_, index) => index / 2);
 
 export default {
   content: ['./src/**/*.tsx', '!./src/**/*.test.tsx'],
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no module types
   presets: [require('nativewind/preset')],
   theme: {
     colors: {

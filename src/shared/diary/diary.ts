@@ -19,7 +19,8 @@ export interface Diary extends Device {
   store: Namespace;
 }
 
-const prefixOf = (userId: string): string => `user/${userId}/`;
+const ALL_USERS = 'user/';
+const prefixOf = (userId: string): string => `${ALL_USERS}${userId}/`;
 
 export const openDiary = (device: Device, userId: string): Diary => ({
   ...device,
@@ -27,8 +28,13 @@ export const openDiary = (device: Device, userId: string): Diary => ({
   store: createNamespace(device.storage, prefixOf(userId)),
 });
 
-/** Removes everything that the device holds for one user. */
-export function eraseDiary({ storage }: Device, userId: string): Promise<void> {
-  const store = createNamespace(storage, prefixOf(userId));
-  return store.exclusive(async () => store.remove(await store.keys())).finally(() => store.close());
+function erase({ storage }: Device, prefix: string): Promise<void> {
+  const store = createNamespace(storage, prefix);
+  return store.exclusive(async () => store.remove(await store.keys())).finally(store.close);
 }
+
+/** Removes everything that the device holds for one user. */
+export const eraseDiary = (device: Device, userId: string): Promise<void> =>
+  erase(device, prefixOf(userId));
+
+export const eraseAllDiaries = (device: Device): Promise<void> => erase(device, ALL_USERS);

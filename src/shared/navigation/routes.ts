@@ -40,9 +40,8 @@ export type Routes = {
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its types
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- how React Navigation takes its types
     interface RootParamList extends Routes {}
   }
 }

@@ -22,6 +22,7 @@ const DATE_STYLES = {
   weekdayAndDay: { weekday: 'short', day: 'numeric' },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
+  weekdayInitial: { weekday: 'narrow' },
   monthAndYear: { month: 'long', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -36,7 +37,7 @@ export interface Formats extends RegionalSettings {
   /** "Today", "Yesterday" or the date. */
   relativeDay(day: Day, today: Day): string;
   month(month: Month): string;
-  weekday(weekday: number, style: 'weekday' | 'weekdayShort'): string;
+  weekday(weekday: number, style: 'weekday' | 'weekdayShort' | 'weekdayInitial'): string;
   /** The seven weekdays, starting on the device's first. */
   weekdays: number[];
   number(value: number): string;

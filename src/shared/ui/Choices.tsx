@@ -14,17 +14,18 @@ export interface Option<T> {
   spoken?: string;
 }
 
-/** `row`: a full-width option card. `tile`: a compact card, three across. `chip`: a pill. */
-type Look = 'row' | 'tile' | 'chip';
+/** A full-width option card, a compact card (three across), a pill, or a pill that shares a line. */
+type Look = 'row' | 'tile' | 'chip' | 'segment';
 
 const SHAPES: Record<Look, string> = {
   row: 'min-h-16 w-full flex-row items-center gap-3 rounded-row px-3.5 py-2.5',
   tile: 'min-h-16 grow basis-[30%] items-center gap-0.5 rounded-row px-0.5 py-1.5',
+  segment: 'min-h-11 grow flex-row items-center justify-center gap-1 rounded-full px-2',
   chip: 'min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-full px-3',
 };
 
 /** The edge and fill of anything that can be chosen. */
-export const choiceSurface = (chosen: boolean): string =>
+const choiceSurface = (chosen: boolean): string =>
   `border-2 active:opacity-70 ${chosen ? 'border-mint-deep bg-tint' : 'border-line bg-card'}`;
 
 interface ChoiceProps<T> extends Option<T> {
@@ -58,8 +59,8 @@ function ChoiceView<T>(props: ChoiceProps<T>): ReactElement {
       onPress={() => props.onChoose(value)}
       className={`${SHAPES[look]} ${choiceSurface(chosen)}`}
     >
-      {look === 'chip' && mark}
-      {look !== 'chip' && icon && (
+      {look !== 'row' && mark}
+      {icon && (
         <IconCircle name={icon} fill={chosen ? 'mint' : 'inset'} size={look === 'row' ? 40 : 32} />
       )}
       {look === 'row' ? (

@@ -7,11 +7,11 @@ interface Props {
   title: string;
   /** Completes "Previous…" and "Next…". */
   unit: string;
-  hasNext: boolean;
+  hasNext?: boolean;
   onStep(step: -1 | 1): void;
 }
 
-export function Pager({ title, unit, hasNext, onStep }: Props): ReactElement {
+export function Pager({ title, unit, hasNext = true, onStep }: Props): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <IconButton

@@ -25,7 +25,7 @@ const TITLE = 'Check in';
 
 interface Saved {
   /** Called once the meal is written. */
-  onSaved(meal: Meal, edited: boolean): void;
+  onSaved(meal: Meal): void;
 }
 
 function CheckInForm({ session, onSaved }: Saved & { session: CheckInSession }): ReactElement {
@@ -50,7 +50,7 @@ function CheckInForm({ session, onSaved }: Saved & { session: CheckInSession }):
     }
     const meal = await saveMeal(diary, session, checkIn);
     haptics.saved();
-    onSaved(meal, session.original !== null);
+    onSaved(meal);
     return true;
   }
 

@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDiary, useFormats, useToday } from '@/shared/diary/hooks';
 import { useEntry } from '@/shared/storage/hooks';
 import { refOf, type EntryRef } from '@/shared/entries/ref';
 import { Button } from '@/shared/ui/Button';
 import { Card } from '@/shared/ui/Card';
-import { Confirm } from '@/shared/ui/Dialog';
+import { DeleteButton } from '@/shared/ui/DeleteButton';
 import { EmptyState, Loading } from '@/shared/ui/Notice';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 import { StorageNotice } from '@/shared/ui/StorageNotice';
 import { Tag } from '@/shared/ui/Tag';
 import { Text } from '@/shared/ui/Text';
-import { showToast } from '@/shared/ui/toast';
 import { mealStore } from '../application/meals';
 import type { Meal } from '../domain/meal';
 import {
@@ -87,14 +86,6 @@ export function MealDetailScreen({ mealRef, notesOf }: Props): ReactElement {
   const formats = useFormats();
   const today = useToday();
   const { entry: meal, readiness } = useEntry(meals, mealRef);
-  const [deleting, setDeleting] = useState(false);
-
-  async function remove(): Promise<void> {
-    await meals.remove(mealRef);
-    setDeleting(false);
-    navigation.goBack();
-    showToast({ message: 'Meal deleted' });
-  }
 
   return (
     <Screen
@@ -118,30 +109,21 @@ export function MealDetailScreen({ mealRef, notesOf }: Props): ReactElement {
           {notesOf(meal)}
           <View className="flex-row flex-wrap gap-3">
             <Button
+              compact
               label="Edit"
               icon="create-outline"
               variant="secondary"
               className="grow"
               onPress={() => navigation.navigate('CheckIn', refOf(meal))}
             />
-            <Button
-              label="Delete"
-              icon="trash-outline"
-              variant="danger"
-              className="grow"
-              onPress={() => setDeleting(true)}
+            <DeleteButton
+              noun="meal"
+              consequence="Its notes stay in your diary, without the link."
+              remove={() => meals.remove(mealRef)}
+              onDeleted={navigation.goBack}
             />
           </View>
         </>
-      )}
-      {deleting && (
-        <Confirm
-          title="Delete this meal?"
-          message="Its notes stay in your diary, without the link."
-          confirm="Delete meal"
-          onConfirm={remove}
-          onDismiss={() => setDeleting(false)}
-        />
       )}
     </Screen>
   );

@@ -10,9 +10,8 @@ import type { ScreenProps } from '@/shared/navigation/routes';
 import { refOf } from '@/shared/entries/ref';
 import { countCharacters } from '@/shared/text/characters';
 import { wallClockIn } from '@/shared/time/zone';
-import { Button } from '@/shared/ui/Button';
 import { MultiChoices } from '@/shared/ui/Choices';
-import { Confirm } from '@/shared/ui/Dialog';
+import { DeleteButton } from '@/shared/ui/DeleteButton';
 import { Field } from '@/shared/ui/Field';
 import { Sheet, SheetBar } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
@@ -25,7 +24,6 @@ import {
   emotionName,
   EMOTIONS,
   noteFormSchema,
-  type Note,
   type NoteValues,
 } from '../domain/note';
 import { MealLinkField } from './MealLinkField';
@@ -68,36 +66,6 @@ function NoteText({
       error={fieldState.error?.message}
       onChangeText={onChange}
     />
-  );
-}
-
-function DeleteNote({ note, onDeleted }: { note: Note; onDeleted(): void }): ReactElement {
-  const notes = noteStore(useDiary());
-  const [asking, setAsking] = useState(false);
-  async function remove(): Promise<void> {
-    await notes.remove(refOf(note));
-    setAsking(false);
-    onDeleted();
-    showToast({ message: 'Note deleted' });
-  }
-  return (
-    <>
-      <Button
-        compact
-        variant="danger"
-        icon="trash-outline"
-        label="Delete"
-        onPress={() => setAsking(true)}
-      />
-      {asking && (
-        <Confirm
-          title="Delete this note?"
-          confirm="Delete note"
-          onConfirm={remove}
-          onDismiss={() => setAsking(false)}
-        />
-      )}
-    </>
   );
 }
 
@@ -157,7 +125,13 @@ function NoteForm({ session }: { session: NoteSession }): ReactElement {
           />
         )}
       />
-      {original && <DeleteNote note={original} onDeleted={() => setDeleted(true)} />}
+      {original && (
+        <DeleteButton
+          noun="note"
+          remove={() => noteStore(diary).remove(refOf(original))}
+          onDeleted={() => setDeleted(true)}
+        />
+      )}
     </Sheet>
   );
 }

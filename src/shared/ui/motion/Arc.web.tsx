@@ -1,3 +1,4 @@
+import './motion.css';
 import type { ReactElement } from 'react';
 import { arcShape, type ArcProps } from './types';
 

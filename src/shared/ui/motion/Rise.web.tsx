@@ -1,3 +1,4 @@
+import './motion.css';
 import type { ReactElement, ReactNode } from 'react';
 
 /** A browser animates with CSS, which keeps Reanimated out of its bundle. */

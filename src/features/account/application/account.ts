@@ -1,0 +1,149 @@
+import { eraseAllDiaries, eraseDiary, type Device } from '@/shared/diary/diary';
+import { openCell, type Cell } from '@/shared/storage/cell';
+import { createNamespace } from '@/shared/storage/namespace';
+import { signInRecordSchema, type Session, type SignInRecord } from '../domain/session';
+import {
+  AuthError,
+  type AuthGateway,
+  type Credentials,
+  type SignedIn,
+  type TrialReport,
+} from './authGateway';
+
+export interface TokenStore {
+  get(): Promise<string | null>;
+  set(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+export interface Account {
+  record: Cell<SignInRecord>;
+  signUp(credentials: Credentials): Promise<void>;
+  logIn(credentials: Credentials): Promise<void>;
+  requestReset(email: string): Promise<void>;
+  finishGreeting(): Promise<void>;
+  reportTrial(userId: string, startedAt: string): Promise<TrialReport>;
+  /** Keeps the diary, and hides it. */
+  signOut(): Promise<void>;
+  /** Deletes the sign-in record and then the diary. The password stands in for a refused token. */
+  deleteAccount(password?: string): Promise<void>;
+  /** Signs out and removes the diary, leaving the server alone. */
+  removeFromDevice(userId: string): Promise<void>;
+  /** Finishes a deletion that was cut off. */
+  resumeDeletion(): Promise<void>;
+  /** Leaves the device as a reinstall would. */
+  forgetEverything(): Promise<void>;
+}
+
+export function createAccount(device: Device, gateway: AuthGateway, tokens: TokenStore): Account {
+  const record = openCell(createNamespace(device.storage, 'device/'), {
+    name: 'sign-in',
+    holds: 'sign-in',
+    schema: signInRecordSchema,
+    initial: { session: null, erasing: null },
+  });
+
+  async function change(patch: Partial<SignInRecord>): Promise<void> {
+    await record.update((current) => ({ ...current, ...patch }));
+  }
+
+  async function changeSession(patch: Partial<Session>): Promise<void> {
+    await record.update((current) =>
+      current.session ? { ...current, session: { ...current.session, ...patch } } : current,
+    );
+  }
+
+  async function signedIn(): Promise<Session> {
+    const { session } = await record.load();
+    if (!session) throw new AuthError('refused');
+    return session;
+  }
+
+  // The token is stored behind its owner's id, so it is never sent for another account.
+  async function tokenOf(userId: string): Promise<string> {
+    const stored = await tokens.get();
+    if (!stored?.startsWith(`${userId} `)) throw new AuthError('refused');
+    return stored.slice(userId.length + 1);
+  }
+
+  // A token left behind is inert without the session.
+  const dropToken = (): Promise<void> => tokens.clear().catch(() => undefined);
+
+  async function finishErasing(): Promise<void> {
+    const { erasing } = await record.load();
+    if (erasing === null) return;
+    await dropToken();
+    await eraseDiary(device, erasing);
+    await change({ erasing: null });
+  }
+
+  async function begin(
+    reply: SignedIn,
+    email: string,
+    greeting: Session['greeting'],
+  ): Promise<void> {
+    const { token, userId, createdAt, trialStartedAt } = reply;
+    await finishErasing();
+    await tokens.set(`${userId} ${token}`);
+    await change({
+      session: { userId, email, createdAt, trialStartedAt, greeting, deleting: false },
+    });
+  }
+
+  async function removeFromDevice(userId: string): Promise<void> {
+    await change({ session: null, erasing: userId });
+    await finishErasing();
+  }
+
+  async function deleteAccount(password?: string): Promise<void> {
+    const { userId, email } = await signedIn();
+    if (password !== undefined) {
+      const fresh = await gateway.logIn({ email, password });
+      // The address may have been given up and signed up again since.
+      if (fresh.userId !== userId) throw new AuthError('refused');
+      await tokens.set(`${userId} ${fresh.token}`);
+    }
+    await changeSession({ deleting: true });
+    try {
+      await gateway.deleteAccount(await tokenOf(userId));
+    } catch (error) {
+      // The user is told that it failed, so it must not happen by surprise at a later launch.
+      await changeSession({ deleting: false });
+      throw error;
+    }
+    await removeFromDevice(userId);
+  }
+
+  return {
+    record,
+    deleteAccount,
+    removeFromDevice,
+    signUp: async (credentials) =>
+      begin(await gateway.signUp(credentials), credentials.email, 'onboarding'),
+    logIn: async (credentials) =>
+      begin(await gateway.logIn(credentials), credentials.email, 'import'),
+    requestReset: (email) => gateway.requestReset(email),
+    finishGreeting: () => changeSession({ greeting: 'done' }),
+    reportTrial: async (userId, startedAt) => gateway.reportTrial(await tokenOf(userId), startedAt),
+
+    async signOut() {
+      const token = await tokenOf((await signedIn()).userId).catch(() => null);
+      await change({ session: null });
+      await dropToken();
+      // Signing out works offline too.
+      if (token) gateway.logOut(token).catch(() => undefined);
+    },
+
+    async resumeDeletion() {
+      await finishErasing();
+      if ((await record.load()).session?.deleting) await deleteAccount();
+    },
+
+    async forgetEverything() {
+      await eraseAllDiaries(device);
+      await change({ session: null });
+      // Again, for whatever was written before the open diary closed.
+      await eraseAllDiaries(device);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+import { createServiceContext } from '@/shared/diary/serviceContext';
+import type { ReminderSync } from './reminderSync';
+
+export const [ReminderSyncProvider, useReminderSync] =
+  createServiceContext<ReminderSync>('reminder sync');

@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { AuthError } from '@/features/account/application/authGateway';
+import { useAccount, useSignedIn } from '@/features/account/application/hooks';
+import { explainAuthFailure } from '@/features/account/ui/explainAuthFailure';
+import { PasswordField } from '@/features/account/ui/PasswordField';
+import { ExportRow } from '@/features/backup/ui/ExportRow';
+import { ManageSubscriptionRow } from '@/features/subscription/ui/ManageSubscriptionRow';
+import { Button } from '@/shared/ui/Button';
+import { Card } from '@/shared/ui/Card';
+import { Confirm } from '@/shared/ui/Dialog';
+import { Notice } from '@/shared/ui/Notice';
+import { Screen } from '@/shared/ui/Screen';
+import { Text } from '@/shared/ui/Text';
+import { useAction } from '@/shared/ui/useAction';
+
+export function DeleteAccountScreen(): ReactElement {
+  const account = useAccount();
+  const { email, userId } = useSignedIn();
+  const [asking, setAsking] = useState<'account' | 'device' | null>(null);
+  /** Undefined until the server has refused the token. */
+  const [password, setPassword] = useState<string>();
+
+  const deleting = useAction(
+    async () => {
+      try {
+        await account.deleteAccount(password);
+      } catch (error) {
+        const needsPassword =
+          password === undefined && error instanceof AuthError && error.kind === 'refused';
+        if (!needsPassword) throw error;
+        setPassword('');
+      }
+    },
+    (error) => `The deletion did not finish. ${explainAuthFailure(error)}`,
+  );
+
+  return (
+    <Screen back title="Delete account" subtitle={email}>
+      <Card flush title="Keep a copy first">
+        <Text variant="small" tone="muted" className="px-4 pb-1">
+          Deleting removes your sign-in and your whole diary from this device. There is no other
+          copy.
+        </Text>
+        <ExportRow />
+      </Card>
+      <Card flush title="A subscription goes on">
+        <Text variant="small" tone="muted" className="px-4 pb-1">
+          Deleting your account does not cancel a subscription. It renews until you cancel it in the
+          store.
+        </Text>
+        <ManageSubscriptionRow />
+      </Card>
+      {password !== undefined && (
+        <Card>
+          <Notice
+            kind="result"
+            message="Your sign-in has run out. Enter your password to delete the account."
+          />
+          <PasswordField
+            value={password}
+            onChangeText={setPassword}
+            onSubmitEditing={() => setAsking('account')}
+          />
+        </Card>
+      )}
+      {!!deleting.failure && <Notice kind="problem" message={deleting.failure} />}
+      <Button
+        variant="danger"
+        label="Delete my account"
+        busy={deleting.busy}
+        onPress={() => setAsking('account')}
+      />
+      {password !== undefined && (
+        <Button
+          variant="secondary"
+          label="Remove from this device only"
+          onPress={() => setAsking('device')}
+        />
+      )}
+      {asking === 'account' && (
+        <Confirm
+          title="Delete your account and diary?"
+          message="This cannot be undone."
+          confirm="Delete everything"
+          onDismiss={() => setAsking(null)}
+          onConfirm={() => {
+            setAsking(null);
+            void deleting.run();
+          }}
+        />
+      )}
+      {asking === 'device' && (
+        <Confirm
+          title="Remove the diary from this device?"
+          message="This cannot be undone. If the account still exists, it stays."
+          confirm="Remove diary"
+          onDismiss={() => setAsking(null)}
+          onConfirm={() => account.removeFromDevice(userId)}
+        />
+      )}
+    </Screen>
+  );
+}
