@@ -33,6 +33,8 @@ export interface Cell<T> {
   load(): Promise<T>;
   /** Reads the store without keeping the value in memory. */
   read(): Promise<Reading<T>>;
+  /** `read` before a step that is final: it rules out a read that merely came back short. */
+  readSurely(): Promise<Reading<T>>;
   /** Re-reads inside the lock, then writes. Returning the same value writes nothing. */
   update(change: (current: T) => T): Promise<T>;
   /** `update` for a caller that already holds the lock. */
@@ -48,6 +50,7 @@ function createCell<T>(store: Namespace, definition: CellDefinition<T>): Cell<T>
   const opened = (): OpenCell<T> | undefined => store.open.getState()[name] as OpenCell<T>;
   let latest: Promise<void> | undefined;
   let generation = 0;
+  let refusedText: string | undefined;
 
   function publish(state: Pick<OpenCell<T>, 'value' | 'problem' | 'text'>): void {
     const before = opened();
@@ -70,6 +73,11 @@ function createCell<T>(store: Namespace, definition: CellDefinition<T>): Cell<T>
     // What this launch last read whole is better than what can be salvaged.
     const value = known?.value ?? salvage?.(unsealed.remains) ?? initial;
     return { value, damaged: true, text: null };
+  }
+
+  async function readSurely(): Promise<Reading<T>> {
+    const first = await read();
+    return first.damaged ? read() : first;
   }
 
   function reload(): Promise<void> {
@@ -98,17 +106,18 @@ function createCell<T>(store: Namespace, definition: CellDefinition<T>): Cell<T>
   }
 
   async function updateLocked(change: (current: T) => T): Promise<T> {
-    let current = await read();
-    // Writing over the text is final, so rule out a read that merely came back short.
-    if (current.damaged) current = await read();
+    const current = await readSurely();
     const value = change(current.value);
     let { text } = current;
-    if (value !== current.value) {
+    // iOS reads back a write that failed, so that text is not on the disk yet.
+    if (value !== current.value || text === refusedText) {
       text = seal(value);
+      refusedText = text;
       await store.set(name, text);
+      refusedText = undefined;
     }
     // Values that no screen opened stay out of memory, which keeps an import small.
-    if (latest || current.damaged) {
+    if (latest || opened() || current.damaged) {
       generation += 1;
       publish({ value, text, problem: current.damaged ? 'damaged' : null });
     }
@@ -121,6 +130,7 @@ function createCell<T>(store: Namespace, definition: CellDefinition<T>): Cell<T>
     peek: () => opened()?.value,
     load,
     read,
+    readSurely,
     update: (change) => store.exclusive(() => updateLocked(change)),
     updateLocked,
   };

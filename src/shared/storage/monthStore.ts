@@ -89,14 +89,17 @@ function createMonthStore<E extends Dated>(
     }
   }
 
-  const stored = async (key: Month): Promise<MonthValue<E>> => (await month(key).read()).value;
+  const stored = async (key: Month): Promise<MonthValue<E>> =>
+    (await month(key).readSurely()).value;
 
   /** A recorded move counts if its entry reached the new month, and is dropped otherwise. */
   async function settleLocked(): Promise<void> {
-    const pending = await moves.read();
+    const pending = await moves.readSurely();
     if (pending.value.length === 0 && !pending.damaged) return;
     for (const { id, from, to } of pending.value) {
-      if (!(await stored(to)).entries.some((entry) => entry.id === id)) continue;
+      // An empty update, since only that makes sure that what was read is on the disk.
+      const arrived = await month(to).updateLocked((value) => value);
+      if (!arrived.entries.some((entry) => entry.id === id)) continue;
       await month(from).updateLocked(({ entries, movedTo }) => ({
         entries: entries.filter((entry) => entry.id !== id),
         movedTo: { ...movedTo, [id]: to },
@@ -149,7 +152,6 @@ function createMonthStore<E extends Dated>(
     remove: (ref) =>
       settled(async () => {
         const found = await follow(ref, stored);
-        // Written even if it reads as gone: iOS reads back a write that failed.
         await month(found.month).updateLocked((value) => ({
           ...value,
           entries: value.entries.filter(({ id }) => id !== ref.id),
@@ -157,7 +159,7 @@ function createMonthStore<E extends Dated>(
       }),
 
     async settle() {
-      if ((await moves.read()).value.length > 0) await store.exclusive(settleLocked);
+      if ((await moves.readSurely()).value.length > 0) await store.exclusive(settleLocked);
     },
   };
 }
