@@ -105,7 +105,9 @@ export async function resumeForm<E extends Editable, V>(
   }
   const draft = (await kind.drafts(diary).load()).find(({ id }) => id === from.draftId);
   if (!draft) return null;
-  const original = await kind.entries(diary).find(draft.entry);
+  const found = kind.entries(diary).find(draft.entry);
+  // Only an edit needs what is stored, so a damaged month does not hold up a new entry.
+  const original = await (draft.basedOn ? found : found.catch(() => null));
   if (isSpent(draft, original)) return null;
   return {
     draftId: draft.id,

@@ -3,7 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { usePreferences } from '@/features/preferences/application/preferences';
 import { useZone } from '@/shared/diary/hooks';
-import { clipCharacters, countCharacters } from '@/shared/text/characters';
+import { clipEdit, countCharacters } from '@/shared/text/characters';
 import { Choices } from '@/shared/ui/Choices';
 import { Field } from '@/shared/ui/Field';
 import { Notice } from '@/shared/ui/Notice';
@@ -77,14 +77,6 @@ export function Extras({ control }: Props): ReactElement {
   const what = useController({ control, name: 'whatText' }).field;
   const length = countCharacters(what.value);
 
-  function type(text: string): void {
-    const clipped = clipCharacters(text, WHAT_TEXT_MAX);
-    // Typing into the middle of a full field must not push its end out.
-    const pushesOut =
-      clipped !== text && length === WHAT_TEXT_MAX && text.endsWith(what.value.slice(-8));
-    what.onChange(pushesOut ? what.value : clipped);
-  }
-
   return (
     <View className="gap-3 border-t border-line pt-4">
       <Choices
@@ -99,7 +91,7 @@ export function Extras({ control }: Props): ReactElement {
         hint={length === 0 ? 'Optional' : `${length} of ${WHAT_TEXT_MAX}`}
         returnKeyType="done"
         value={what.value}
-        onChangeText={type}
+        onChangeText={(text) => what.onChange(clipEdit(what.value, text, WHAT_TEXT_MAX))}
       />
     </View>
   );

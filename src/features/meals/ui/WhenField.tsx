@@ -2,9 +2,9 @@ import { useImperativeHandle, useRef, useState, type ReactElement } from 'react'
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useDiary, useFormats, useMinute, useToday, useZone } from '@/shared/diary/hooks';
-import { shiftDay, type Day } from '@/shared/time/day';
+import { shiftDay, type Day, type TimeOfDay } from '@/shared/time/day';
 import { MINUTE_MS } from '@/shared/time/units';
-import { instantAt, wallClock, wallClockIn } from '@/shared/time/zone';
+import { instantAt, wallClock, wallClockIn, type WallClock } from '@/shared/time/zone';
 import { Button } from '@/shared/ui/Button';
 import { Choices } from '@/shared/ui/Choices';
 import { moveFocus } from '@/shared/ui/focus';
@@ -35,8 +35,10 @@ export function WhenField({ control, session }: Props): ReactElement {
   useImperativeHandle(ref, () => ({ focus: () => moveFocus(opener.current) }));
   const [open, setOpen] = useState(false);
 
-  const asLogged = original !== null && eatenAt === pristine.eatenAt;
-  const shown = asLogged ? wallClock(eatenAt, original.utcOffsetMin) : wallClockIn(zone, eatenAt);
+  const firstOffset = original?.utcOffsetMin ?? zone.offsetAt(pristine.eatenAt);
+  const firstShown = wallClock(pristine.eatenAt, firstOffset);
+  const untouched = eatenAt === pristine.eatenAt;
+  const shown = untouched ? firstShown : wallClockIn(zone, eatenAt);
   const summary = `${formats.relativeDay(shown.day, today)}, ${formats.time(shown.time)}`;
 
   if (original && pristine.eatenAt < earliestTime(openedAt)) {
@@ -49,10 +51,16 @@ export function WhenField({ control, session }: Props): ReactElement {
 
   // After a flight the shown time is the old zone's, and a change keeps it on this zone's clock.
   const here =
-    asLogged && original.utcOffsetMin !== zone.offsetAt(eatenAt) ? instantAt(zone, shown) : eatenAt;
-  const chooseDay = (day: Day): void => {
-    if (day !== shown.day) onChange(onDay(zone, here, day));
-  };
+    untouched && firstOffset !== zone.offsetAt(eatenAt) ? instantAt(zone, shown) : eatenAt;
+
+  function choose(to: WallClock, instant: number): void {
+    const reads = ({ day, time }: WallClock): boolean => day === to.day && time === to.time;
+    // Going back to the time that the form opened with is no change, whatever its seconds or zone.
+    if (!reads(shown)) onChange(reads(firstShown) ? pristine.eatenAt : instant);
+  }
+  const chooseDay = (day: Day): void => choose({ ...shown, day }, onDay(zone, here, day));
+  const chooseTime = (time: TimeOfDay): void =>
+    choose({ ...shown, time }, instantAt(zone, { ...shown, time }));
   const yesterday = shiftDay(today, -1);
   const otherDay = shown.day === yesterday ? today : yesterday;
   const problem = checkTime(eatenAt, session, clock.now());
@@ -91,13 +99,7 @@ export function WhenField({ control, session }: Props): ReactElement {
                 day >= yesterday ? formats.relativeDay(day, today) : formats.date(day, 'short'),
             }))}
           />
-          <TimeField
-            label="Time"
-            value={shown.time}
-            onChange={(time) => {
-              if (time !== shown.time) onChange(instantAt(zone, { day: shown.day, time }));
-            }}
-          />
+          <TimeField label="Time" value={shown.time} onChange={chooseTime} />
         </>
       )}
       {problem === 'future' && (
