@@ -13,7 +13,6 @@ import { Sheet, SheetBar } from '@/shared/ui/Sheet';
 import { checkInForm, saveMeal, type CheckInSession } from '../application/meals';
 import { checkInSchema, checkTime, type CheckIn, type CheckInValues } from '../domain/checkIn';
 import type { Meal } from '../domain/meal';
-import { hungerName } from '../domain/wording';
 import { Extras, ScaleHint, WindowQuestion } from './FollowUps';
 import { HungerScale } from './HungerScale';
 import { SATISFACTION_OPTIONS, TRIGGER_OPTIONS } from './options';
@@ -71,7 +70,6 @@ function CheckInForm({ session, onSaved }: Saved & { session: CheckInSession }):
         name="hungerBefore"
         title="How hungry were you before?"
         missing="Choose how hungry you were."
-        echo={hungerName}
       >
         {(answer) => <HungerScale {...answer} />}
       </Question>

@@ -22,11 +22,15 @@ const Level = memo(function Level({ level, chosen, tabStop, onChoose, ref }: Lev
       aria-checked={chosen}
       {...outOfTabOrder(!tabStop)}
       onPress={() => onChoose(level)}
-      className={`min-h-11 min-w-11 flex-1 items-center justify-center rounded-row border-2 active:opacity-70 ${chosen ? 'border-mint-deep bg-mint' : 'border-line bg-card'}`}
+      className="min-h-11 min-w-11 flex-1 items-center justify-center pt-1 active:opacity-70"
     >
-      <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? 'onMint' : 'ink'}>
-        {level}
-      </Text>
+      <View
+        className={`min-h-8 min-w-8 items-center justify-center rounded-full px-1.5 ${chosen ? 'bg-mint' : 'bg-inset'}`}
+      >
+        <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? 'onMint' : 'ink'}>
+          {level}
+        </Text>
+      </View>
     </Pressable>
   );
 });
@@ -41,35 +45,47 @@ interface Props {
   firstRef: Ref<View>;
 }
 
-/** Eleven targets, each band with its word beneath it. */
-export function HungerScale({ label, value, onChange, firstRef }: Props): ReactElement {
+function Band({
+  word,
+  levels,
+  value,
+  onChange,
+  firstRef,
+}: (typeof HUNGER_BANDS)[number] & Omit<Props, 'label'>): ReactElement {
+  const chosen = value !== null && levels.includes(value);
   return (
-    <View role="radiogroup" aria-label={label} className="gap-1.5">
+    <View style={{ flex: levels.length }} className="pb-1.5">
+      {/* The edge lies behind the targets: six of them leave no room for it on a small phone. */}
+      <View
+        className={`absolute inset-0 rounded-row border-2 ${chosen ? 'border-mint-deep bg-tint' : 'border-line bg-card'}`}
+      />
+      <View className="flex-row">
+        {levels.map((level) => (
+          <Level
+            key={level}
+            ref={level === 0 ? firstRef : undefined}
+            level={level}
+            chosen={level === value}
+            tabStop={level === (value ?? 0)}
+            onChoose={onChange}
+          />
+        ))}
+      </View>
+      <Text aria-hidden variant="caption" className="text-center">
+        {word}
+      </Text>
+    </View>
+  );
+}
+
+/** Eleven targets, on a card for each word. */
+export function HungerScale({ label, ...answer }: Props): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="gap-2">
       {(useLargeText() ? A_ROW_EACH : TWO_ROWS).map((bands, row) => (
-        <View key={row} className="flex-row gap-1">
-          {bands.map(({ word, levels }) => (
-            <View key={word} style={{ flex: levels.length }} className="gap-0.5">
-              <View className="flex-row gap-0.5">
-                {levels.map((level) => (
-                  <Level
-                    key={level}
-                    ref={level === 0 ? firstRef : undefined}
-                    level={level}
-                    chosen={level === value}
-                    tabStop={level === (value ?? 0)}
-                    onChoose={onChange}
-                  />
-                ))}
-              </View>
-              <Text
-                aria-hidden
-                variant="caption"
-                tone={value !== null && levels.includes(value) ? 'accent' : 'muted'}
-                className="text-center"
-              >
-                {word}
-              </Text>
-            </View>
+        <View key={row} className="flex-row gap-2">
+          {bands.map((band) => (
+            <Band key={band.word} {...band} {...answer} />
           ))}
         </View>
       ))}

@@ -22,15 +22,13 @@ interface Props<Name extends keyof Answers> {
   name: Name;
   title: string;
   missing: string;
-  /** The chosen answer in words, beside the title. */
-  echo?(value: Answers[Name]): string;
   scrollTo(y: number): void;
   children(answer: AnswerProps<Name>): ReactElement;
 }
 
 /** A required question. The form focuses it when Save finds it unanswered. */
 export function Question<Name extends keyof Answers>(props: Props<Name>): ReactElement {
-  const { control, name, title, missing, echo, scrollTo, children } = props;
+  const { control, name, title, missing, scrollTo, children } = props;
   const { field, fieldState } = useController({ control, name });
   const { onChange, ref: focusTarget } = field;
   const value = field.value as Answers[Name] | null;
@@ -54,16 +52,9 @@ export function Question<Name extends keyof Answers>(props: Props<Name>): ReactE
 
   return (
     <View className="gap-2" onLayout={({ nativeEvent }) => (top.current = nativeEvent.layout.y)}>
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Text variant="label" level={2} className="shrink">
-          {title}
-        </Text>
-        {echo && value !== null && (
-          <Text variant="caption" tone="accent">
-            {echo(value)}
-          </Text>
-        )}
-      </View>
+      <Text variant="label" level={2}>
+        {title}
+      </Text>
       {fieldState.invalid && <ErrorText message={missing} />}
       {children({ label: title, value, onChange: choose, firstRef })}
     </View>

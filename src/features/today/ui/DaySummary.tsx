@@ -46,7 +46,7 @@ const MealCounter = memo(function MealCounter({ day }: { day: Day }) {
       className="grow flex-row justify-center"
     >
       <Numeral accent count={known ? mindful : '–'} noun="mindful" />
-      <Text variant="title" tone="muted" className="px-1.5 pt-1.5">
+      <Text variant="title" tone="muted" className="pt-1.5">
         /
       </Text>
       <Numeral count={known ? automatic : '–'} noun="automatic" />
@@ -65,7 +65,9 @@ export function DaySummary({ day, children }: { day: Day; children?: ReactNode }
   return (
     <Card hero>
       <View
-        className={useLargeText() ? 'items-center gap-3' : 'flex-row items-center justify-between'}
+        className={
+          useLargeText() ? 'items-center gap-3' : 'flex-row items-center justify-between gap-2'
+        }
       >
         <MealCounter day={day} />
         <DayRing day={day} />

@@ -15,6 +15,8 @@ import { Card } from '@/shared/ui/Card';
 import { Row } from '@/shared/ui/Row';
 import { Text } from '@/shared/ui/Text';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function WindowState({
   fasting,
   onPress,
@@ -38,15 +40,17 @@ function WindowState({
   const split = tallyMeals(eaten).inWindow;
 
   const title = inWindow ? 'Window open' : 'Fasting';
-  const caption = `${formats.duration(nextChange - now)} left · window ${inWindow ? 'closes' : 'opens'} at ${formats.time(wallClockIn(zone, nextChange).time)}`;
+  const left = `${formats.duration(nextChange - now)} left`;
+  const change = inWindow ? 'closes' : 'opens';
+  const at = formats.time(wallClockIn(zone, nextChange).time);
   return (
     <>
       <Row
         icon={inWindow ? 'sunny-outline' : 'moon-outline'}
         fill={inWindow ? 'butter' : 'lilac'}
         title={title}
-        caption={caption}
-        spoken={`${title}. ${caption}`}
+        caption={`${left}\nWindow ${change} at ${at.replace(' ', NO_BREAK_SPACE)}`}
+        spoken={`${title}. ${left} · window ${change} at ${at}`}
         onPress={onPress}
       />
       {split.hunger + split.closing + split.other > 0 && (
