@@ -17,9 +17,6 @@ jest.mock('expo-intent-launcher', () => ({
   startActivityAsync: jest.fn(async () => ({})),
 }));
 
-// The real icons load their font after mounting, which no test waits for.
-jest.mock('@expo/vector-icons/Ionicons', () => ({ __esModule: true, default: 'Ionicons' }));
-
 // The native picker is a host element on iOS and a dialog on Android: see `pickTime`.
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

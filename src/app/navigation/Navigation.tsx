@@ -2,11 +2,13 @@ import {
   createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import type { Routes } from '@/shared/navigation/routes';
 import { usePalette } from '@/shared/theme/usePalette';
+import { hideToast } from '@/shared/ui/toast';
 import { linkingFrom } from './linking';
 
 export const Stack = createNativeStackNavigator<Routes>();
@@ -28,8 +30,17 @@ export function Navigation({ home, children }: Props): ReactElement {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
+  const depth = useRef(1);
+
+  // A toast belongs to the screen that it was shown on, or that a saved form returns to.
+  function onStateChange({ routes }: NavigationState): void {
+    if (routes.length > depth.current) hideToast();
+    depth.current = routes.length;
+  }
+
   return (
     <NavigationContainer
+      onStateChange={(state) => state && onStateChange(state)}
       ref={navigationRef}
       linking={linking}
       theme={theme}

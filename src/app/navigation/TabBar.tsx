@@ -5,6 +5,7 @@ import type { TabRoutes } from '@/shared/navigation/routes';
 import { useLargeText } from '@/shared/theme/useLargeText';
 import { Icon, type IconName } from '@/shared/ui/Icon';
 import { Text } from '@/shared/ui/Text';
+import { hideToast } from '@/shared/ui/toast';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Today: 'sunny-outline',
@@ -31,7 +32,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-label={name}
             aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => {
+              hideToast();
+              navigation.navigate(name);
+            }}
             className="h-16 flex-1 items-center justify-center active:opacity-60"
           >
             <View

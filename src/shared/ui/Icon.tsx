@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import type { ColorName } from '@/shared/theme/tokens';
 import { usePalette } from '@/shared/theme/usePalette';
 
@@ -12,13 +12,29 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Decoration: whatever holds an icon carries the name. */
+/**
+ * Decoration: whatever holds an icon carries the name. It draws the glyph itself, since the
+ * font is loaded at launch and the set's own component costs five more for every icon.
+ */
 export const Icon = memo(function Icon({ name, size = 20, color = 'muted' }: IconProps) {
   const palette = usePalette();
   return (
-    <View aria-hidden style={{ width: size, height: size }} className="items-center justify-center">
-      <Ionicons name={name} size={size} color={palette[color]} />
-    </View>
+    <NativeText
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{
+        fontFamily: Ionicons.getFontFamily(),
+        fontSize: size,
+        lineHeight: size,
+        width: size,
+        height: size,
+        includeFontPadding: false,
+        color: palette[color],
+      }}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </NativeText>
   );
 });
 
