@@ -25,7 +25,7 @@ const Level = memo(function Level({ level, chosen, tabStop, onChoose, ref }: Lev
       className="min-h-11 min-w-11 flex-1 items-center justify-center pt-1 active:opacity-70"
     >
       <View
-        className={`min-h-8 min-w-8 items-center justify-center rounded-full px-1.5 ${chosen ? 'bg-mint' : 'bg-inset'}`}
+        className={`min-h-[2rem] min-w-[2rem] items-center justify-center rounded-full px-1.5 ${chosen ? 'bg-mint' : 'bg-inset'}`}
       >
         <Text variant={chosen ? 'strong' : 'body'} tone={chosen ? 'onMint' : 'ink'}>
           {level}
@@ -71,7 +71,7 @@ function Band({
           />
         ))}
       </View>
-      <Text aria-hidden variant="caption" className="text-center">
+      <Text aria-hidden variant="caption" className="px-1 text-center">
         {word}
       </Text>
     </View>
