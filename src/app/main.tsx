@@ -1,6 +1,7 @@
 import './global.css';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { enableScreens } from 'react-native-screens';
 import { installKeyboardSupport } from '@/shared/ui/focus';
 import { App } from './App';
 import { deviceAdapters } from './deviceAdapters';
@@ -9,6 +10,8 @@ import { createLaunch } from './launch';
 
 void preventAutoHideAsync();
 installKeyboardSupport();
+// Off by default in a browser, where hidden tabs would still be laid out and take focus.
+enableScreens();
 
 // The store is read while React starts.
 const launch = createLaunch(deviceAdapters());

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLargeText } from '@/shared/theme/useLargeText';
 import { IconButton } from './Button';
 import { outOfTabOrder } from './focus';
 import { Gradient } from './Gradient';
@@ -21,6 +22,8 @@ interface SheetProps {
 /** A white sheet rising over the gradient: onboarding, the paywall and the forms. */
 export function Sheet({ top, footer, inTab, scrollRef, children }: SheetProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  // Large buttons above the tab bar would leave no room to read.
+  const pinned = !(useLargeText() && inTab);
   return (
     <Page>
       <View className="-mb-10 bg-header pb-10">
@@ -34,10 +37,11 @@ export function Sheet({ top, footer, inTab, scrollRef, children }: SheetProps): 
             className="gap-4 px-5 pt-5"
           >
             {children}
+            {!pinned && footer}
           </View>
         </ScrollView>
       </View>
-      {!!footer && <Footer inTab={inTab}>{footer}</Footer>}
+      {pinned && !!footer && <Footer inTab={inTab}>{footer}</Footer>}
     </Page>
   );
 }
