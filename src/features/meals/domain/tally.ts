@@ -20,7 +20,7 @@ export interface Tally {
 }
 
 /** Rounds half up in integers: in floating point, 23 of 40 comes out as 57. */
-export const sharePercent = (part: number, total: number): number | null =>
+const sharePercent = (part: number, total: number): number | null =>
   total === 0 ? null : Math.floor((200 * part + total) / (2 * total));
 
 /** The one count behind Today, Calendar and Insights. */
