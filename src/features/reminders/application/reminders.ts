@@ -15,10 +15,14 @@ export class ReminderLimitError extends Error {}
 /** Adds or replaces by id. A set that breaks a limit is refused whole, never cut. */
 export const saveReminder = (diary: Diary, reminder: Reminder): Promise<unknown> =>
   remindersCell(diary).update((all) => {
-    const saved = reminderSchema.parse({ ...reminder, label: reminder.label.trim() });
-    const next = all.some(({ id }) => id === saved.id)
-      ? all.map((other) => (other.id === saved.id ? saved : other))
-      : [...all, saved];
+    const stored = all.find(({ id }) => id === reminder.id);
+    const saved = reminderSchema.parse({
+      ...reminder,
+      label: reminder.label.trim(),
+      // Only the sync knows what the system holds.
+      osNotificationIds: stored?.osNotificationIds,
+    });
+    const next = stored ? all.map((other) => (other === stored ? saved : other)) : [...all, saved];
     const problem = limitProblem(next);
     if (problem) throw new ReminderLimitError(problem);
     return next;

@@ -23,12 +23,12 @@ function toSystemTrigger({
     : { type: WEEKLY, weekday: (weekday % 7) + 1, ...at };
 }
 
-// Android 13 reports "denied" before it has asked, so only `canAskAgain` tells the two apart.
-const toPermission = ({
-  granted,
-  canAskAgain,
-}: Notifications.NotificationPermissionsStatus): Permission =>
-  granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
+function toPermission(answer: Notifications.NotificationPermissionsStatus): Permission {
+  // Android can hold the permission while the app's notifications are switched off.
+  if (answer.granted) return answer.status === 'granted' ? 'granted' : 'denied';
+  // Android 13 reports "denied" before it has asked, so only `canAskAgain` tells the two apart.
+  return answer.canAskAgain ? 'unasked' : 'denied';
+}
 
 /** Android shows no prompt and no notification without a channel. */
 async function ensureChannel(): Promise<void> {

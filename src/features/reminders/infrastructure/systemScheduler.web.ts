@@ -2,8 +2,9 @@ import type { Clock } from '@/shared/time/clock';
 import { shiftDay, weekdayOf } from '@/shared/time/day';
 import { HOUR_MS } from '@/shared/time/units';
 import { instantAt } from '@/shared/time/zone';
+import { showToast } from '@/shared/ui/toast';
 import type { Permission, Scheduler } from '../application/scheduler';
-import { notificationText } from '../domain/reminder';
+import { notificationText, type Reminder } from '../domain/reminder';
 import { createMemoryScheduler } from './memoryScheduler';
 
 /** A computer that wakes later than this does not bring up what it slept through. */
@@ -12,6 +13,19 @@ const PERMISSIONS = { default: 'unasked', granted: 'granted', denied: 'denied' }
 
 const permission = async (): Promise<Permission> =>
   'Notification' in window ? PERMISSIONS[Notification.permission] : 'denied';
+
+function show(reminder: Reminder, tag: string, onPress: () => void): void {
+  const { title, body } = notificationText(reminder);
+  try {
+    new Notification(title, { body, tag }).onclick = () => {
+      window.focus();
+      onPress();
+    };
+  } catch {
+    // Phone browsers grant the permission, and then allow notifications only to a service worker.
+    showToast({ message: `${title}. ${body}`, action: { label: 'Open', onPress } });
+  }
+}
 
 /** The browser's notifications, for as long as the page is open. */
 export function createSystemScheduler(clock: Clock): Scheduler {
@@ -28,13 +42,8 @@ export function createSystemScheduler(clock: Clock): Scheduler {
         .filter((day) => weekday === null || weekday === weekdayOf(day))
         .map((day) => instantAt(clock.zone(), { day, time }))
         .some((due) => due > since && due <= now);
-      if (!isDue) continue;
-      const { title, body } = notificationText(reminder);
       // The tag makes one notification of those from several tabs.
-      new Notification(title, { body, tag: `${id}/${clock.today()}` }).onclick = () => {
-        window.focus();
-        memory.tap(reminder.kind);
-      };
+      if (isDue) show(reminder, `${id}/${clock.today()}`, () => memory.tap(reminder.kind));
     }
   });
 
