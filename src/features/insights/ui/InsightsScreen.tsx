@@ -5,9 +5,9 @@ import { tallyMeals } from '@/features/meals/domain/tally';
 import { TRIGGER_NAMES } from '@/features/meals/domain/wording';
 import { WindowSplitFigures } from '@/features/meals/ui/WindowSplitFigures';
 import { noteStore } from '@/features/notes/application/noteStore';
-import { countEmotions, emotionName, EMOTIONS } from '@/features/notes/domain/note';
+import { countEmotions, emotionName, EMOTIONS, type Note } from '@/features/notes/domain/note';
 import { useDiary, useFormats, useToday } from '@/shared/diary/hooks';
-import { useEntries } from '@/shared/storage/hooks';
+import { useEntries, type Entries } from '@/shared/storage/hooks';
 import { counted } from '@/shared/text/words';
 import { Card } from '@/shared/ui/Card';
 import { Choices, type Option } from '@/shared/ui/Choices';
@@ -32,6 +32,24 @@ const Caption = ({ children }: { children: string }): ReactElement => (
   </Text>
 );
 
+const isUnread = ({ entries, readiness }: Entries<unknown>): boolean =>
+  readiness !== 'ready' && entries.length === 0;
+
+function EmotionsCard({ notes }: { notes: Entries<Note> }): ReactElement | null {
+  if (isUnread(notes)) return null;
+  const counts = countEmotions(notes.entries);
+  return (
+    <Card title="Emotions in your notes">
+      <BarList
+        color="violet"
+        total={notes.entries.length}
+        empty="No notes with emotions in this range."
+        bars={EMOTIONS.map((emotion) => ({ label: emotionName(emotion), count: counts[emotion] }))}
+      />
+    </Card>
+  );
+}
+
 function Cards({ days }: { days: RangeDays }): ReactElement {
   const diary = useDiary();
   const today = useToday();
@@ -41,7 +59,9 @@ function Cards({ days }: { days: RangeDays }): ReactElement {
   if (meals.readiness === 'loading' || notes.readiness === 'loading') return <Loading />;
 
   const tally = tallyMeals(meals.entries);
-  const emotions = countEmotions(notes.entries);
+  const emotions = <EmotionsCard notes={notes} />;
+  // Zeros would say that nothing was logged.
+  if (isUnread(meals)) return emotions;
   const enough = tally.total >= MEALS_FOR_PATTERNS;
   return (
     <>
@@ -68,12 +88,17 @@ function Cards({ days }: { days: RangeDays }): ReactElement {
           }))}
         />
       </Card>
-      <Card title="Overeating and eating without hunger">
+      <Card title="Overeating">
         <Counts>
           <Count label="Overfull" value={tally.overfull} />
+        </Counts>
+        <Caption>Meals that ended overfull.</Caption>
+      </Card>
+      <Card title="Eating without hunger">
+        <Counts>
           <Count label="Without hunger" value={tally.withoutHunger} />
         </Counts>
-        <Caption>{`Meals that ended overfull, and meals begun at a hunger below ${HUNGRY_FROM}.`}</Caption>
+        <Caption>{`Meals begun at a hunger below ${HUNGRY_FROM}.`}</Caption>
       </Card>
       <Card title={days === 7 ? 'Mindful share by day' : 'Mindful share by week'}>
         {enough ? (
@@ -82,17 +107,7 @@ function Cards({ days }: { days: RangeDays }): ReactElement {
           <Caption>{`The line appears with ${MEALS_FOR_PATTERNS} meals in this range.`}</Caption>
         )}
       </Card>
-      <Card title="Emotions in your notes">
-        <BarList
-          color="violet"
-          total={notes.entries.length}
-          empty="No notes with emotions in this range."
-          bars={EMOTIONS.map((emotion) => ({
-            label: emotionName(emotion),
-            count: emotions[emotion],
-          }))}
-        />
-      </Card>
+      {emotions}
       <Card title="Inside the fasting window">
         <WindowSplitFigures split={tally.inWindow} />
         <Caption>Meals logged inside the window while fasting was on.</Caption>

@@ -39,14 +39,16 @@ const DEFAULT_GOAL: WaterGoal = { goalMl: 2000, units: 'ml' };
 export const goalOn = ({ waterGoals }: Preferences, day: Day): WaterGoal =>
   waterGoals.findLast(({ fromDay }) => fromDay <= day) ?? DEFAULT_GOAL;
 
+export const isSameGoal = (a: WaterGoal, b: WaterGoal): boolean =>
+  a.goalMl === b.goalMl && a.units === b.units;
+
 /** A goal applies from today on, so that past days keep their goal, unit and tick. */
 export function withGoal(preferences: Preferences, today: Day, goal: WaterGoal): Preferences {
   const past = {
     ...preferences,
     waterGoals: preferences.waterGoals.filter(({ fromDay }) => fromDay < today),
   };
+  if (isSameGoal(goalOn(past, today), goal)) return past;
   const { goalMl, units } = goal;
-  const until = goalOn(past, today);
-  if (until.goalMl === goalMl && until.units === units) return past;
   return { ...past, waterGoals: [...past.waterGoals, { fromDay: today, goalMl, units }] };
 }

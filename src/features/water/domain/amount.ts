@@ -8,11 +8,12 @@ const THOUSANDS = /^[1-9]\d{0,2}([.,' ]\d{3})+$/;
 const DECIMAL = /^-?(\d+[.,]?\d*|[.,]\d+)$/;
 const WITH_UNIT = /^\+?\s*(.*?)\s*(ml|l|(?:fl\.? ?)?oz)?$/;
 
-/** Full-width, Arabic and Persian digits come from those keyboards. */
+/** Full-width, Arabic, Persian, Devanagari and Bengali digits come from those keyboards. */
 const inAscii = (text: string): string =>
   text
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u0966-\u096f\u09e6-\u09ef]/g, (digit) => String((digit.charCodeAt(0) % 16) - 6))
     .replace(/[\u066b\u066c]/g, ',')
     .replace('\u2019', "'");
 
@@ -44,7 +45,7 @@ export function parseAmount(
     ml = toMl(decimal, 'oz');
   } else if (grouped) {
     ml = Number(digits.replace(/\D/g, ''));
-  } else if (decimal > 0 && decimal < 10 && !Number.isInteger(decimal)) {
+  } else if (decimal > 0 && decimal < 10 && /[.,]\d/.test(digits)) {
     return { problem: `That looks like litres. In millilitres it is ${write(decimal * 1000)}.` };
   } else {
     ml = toMl(decimal, 'ml');
