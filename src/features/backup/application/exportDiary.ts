@@ -70,7 +70,7 @@ export async function exportDiary(diary: Diary, owner: Owner): Promise<ExportFil
   const preferences = (await valueOf(preferencesCell(diary))) ?? DEFAULT_PREFERENCES;
   const reminders = (await valueOf(remindersCell(diary))) ?? [];
   const unreadable = [
-    ...(await quarantinedTexts(store)),
+    ...(await quarantinedTexts(store).catch(() => [{ key: 'quarantine', text: null }])),
     ...(await Promise.all(
       failed.map(async (key) => ({ key, text: await store.get(key).catch(() => null) })),
     )),
@@ -105,7 +105,8 @@ export async function exportDiary(diary: Diary, owner: Owner): Promise<ExportFil
   const members = Object.entries(parts).map(([key, json]) => `"${key}": ${json}`);
   return {
     name: `food-hunger-diary-${clock.today()}.json`,
-    text: `{\n${members.join(',\n')}\n}\n`,
+    // Escaped, so that an import can tell a typed replacement character from a spoilt one.
+    text: `{\n${members.join(',\n')}\n}\n`.replaceAll('\ufffd', '\\ufffd'),
     unreadable: unreadable.length,
   };
 }

@@ -6,7 +6,7 @@ export interface Files {
   share(name: string, text: string): Promise<void>;
   /** Null if the user picks nothing. */
   pick(): Promise<PickedFile | null>;
-  /** Removes the copies that sharing leaves behind. */
+  /** Removes the copies that sharing and picking leave behind. */
   sweep(): Promise<void>;
 }
 

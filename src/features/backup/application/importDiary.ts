@@ -1,15 +1,16 @@
 import { mealStore } from '@/features/meals/application/meals';
 import { labelsOf } from '@/features/meals/domain/meal';
-import { recordLinks } from '@/features/notes/application/mealLinks';
+import { recordLinks, type Link } from '@/features/notes/application/mealLinks';
 import { noteStore } from '@/features/notes/application/noteStore';
 import { preferencesCell } from '@/features/preferences/application/preferences';
-import { goalOn, withGoal } from '@/features/preferences/domain/preferences';
+import { goalOn, isSameGoal, type Preferences } from '@/features/preferences/domain/preferences';
 import { remindersCell } from '@/features/reminders/application/reminders';
 import { limitProblem } from '@/features/reminders/domain/reminder';
 import { drinkStore } from '@/features/water/application/drinks';
 import type { Diary } from '@/shared/diary/diary';
 import type { Dated } from '@/shared/entries/ref';
 import type { MonthStore } from '@/shared/storage/monthStore';
+import type { Day, Month } from '@/shared/time/day';
 import type { ExportedDiary } from '../domain/exportFormat';
 import { planMerge, type Known, type MergePlan } from './mergeEntries';
 
@@ -29,20 +30,26 @@ export interface ImportOptions {
   onProgress?(fraction: number): Promise<void> | void;
 }
 
-function mergePreferences(diary: Diary, file: ExportedDiary, take: boolean): Promise<unknown> {
-  const today = diary.clock.today();
+function withPreferencesOf(
+  file: ExportedDiary,
+  current: Preferences,
+  take: boolean,
+  today: Day,
+): Preferences {
   const { waterGoalMl, units, ...fasting } = file.user;
-  return preferencesCell(diary).update((current) => {
-    const byDay = new Map(
-      [...(file.waterGoals ?? []), ...current.waterGoals].map((goal) => [goal.fromDay, goal]),
-    );
-    const waterGoals = [...byDay.values()].sort((a, b) => (a.fromDay < b.fromDay ? -1 : 1));
-    const merged = { ...current, ...(take && fasting), waterGoals };
-    const wanted = take ? { goalMl: waterGoalMl, units } : goalOn(current, today);
-    const inForce = goalOn(merged, today);
-    const holds = inForce.goalMl === wanted.goalMl && inForce.units === wanted.units;
-    return holds ? merged : withGoal(merged, today, wanted);
+  // A goal that starts after today, as one set further east can, is a setting and not history.
+  const offered = (file.waterGoals ?? []).filter(({ fromDay }) => take || fromDay <= today);
+  const byDay = new Map([...offered, ...current.waterGoals].map((goal) => [goal.fromDay, goal]));
+  const merged = (): Preferences => ({
+    ...current,
+    ...(take && fasting),
+    waterGoals: [...byDay.values()].sort((a, b) => (a.fromDay < b.fromDay ? -1 : 1)),
   });
+  const wanted = take ? { goalMl: waterGoalMl, units } : goalOn(current, today);
+  if (!isSameGoal(goalOn(merged(), today), wanted)) {
+    byDay.set(today, { fromDay: today, goalMl: wanted.goalMl, units: wanted.units });
+  }
+  return merged();
 }
 
 async function mergeReminders(
@@ -62,6 +69,16 @@ async function mergeReminders(
   return counts;
 }
 
+async function write<In, E extends Dated>(
+  store: MonthStore<E>,
+  plan: MergePlan<In>,
+  month: Month,
+  complete: (entry: In) => E,
+): Promise<void> {
+  const batch = plan.months.get(month);
+  if (batch) await store.putMonth(month, batch.entries.map(complete), batch.leaving);
+}
+
 /** Only adds or updates, a month at a time, so an import that was cut off can be run again. */
 export async function importDiary(
   diary: Diary,
@@ -72,39 +89,34 @@ export async function importDiary(
   const meals = await planMerge(mealStore(diary), file.meals);
   const notes = await planMerge(noteStore(diary), file.notes);
   const drinks = await planMerge(drinkStore(diary), file.waterLogs);
-  const steps = meals.months.length + notes.months.length + drinks.months.length;
-  let done = 0;
-
-  async function write<In, E extends Dated>(
-    store: MonthStore<E>,
-    plan: MergePlan<In>,
-    complete: (entry: In) => E,
-  ): Promise<void> {
-    for (const { month, entries, leaving } of plan.months) {
-      await store.putMonth(month, entries.map(complete), leaving);
-      await onProgress?.((done += 1) / steps);
-    }
-  }
 
   const linkedMeal = (mealId: string | null): Known | undefined =>
     mealId === null ? undefined : meals.known.get(mealId);
 
-  await mergePreferences(diary, file, takePreferences);
-  const reminders = await mergeReminders(diary, file);
-  await write(mealStore(diary), meals, (meal) => ({ ...meal, ...labelsOf(meal), userId }));
-  await recordLinks(
-    diary,
-    notes.months.flatMap(({ month: noteMonth, entries }) =>
-      entries.flatMap(({ mealId: id }) => {
-        const createdAt = linkedMeal(id)?.createdAt;
-        return id && createdAt ? { meal: { id, createdAt }, noteMonth } : [];
-      }),
-    ),
+  const linksIn = (noteMonth: Month): Link[] =>
+    (notes.months.get(noteMonth)?.entries ?? []).flatMap(({ mealId: id }) => {
+      const createdAt = linkedMeal(id)?.createdAt;
+      return id && createdAt ? { meal: { id, createdAt }, noteMonth } : [];
+    });
+
+  await preferencesCell(diary).update((current) =>
+    withPreferencesOf(file, current, takePreferences, diary.clock.today()),
   );
-  await write(noteStore(diary), notes, (note) => {
-    const mealMonth = linkedMeal(note.mealId)?.month ?? null;
-    return { ...note, userId, mealId: mealMonth && note.mealId, mealMonth };
-  });
-  await write(drinkStore(diary), drinks, (drink) => ({ ...drink, userId }));
+  const reminders = await mergeReminders(diary, file);
+
+  // Newest first, so that a store that fills up has taken the latest months whole.
+  const months = [...new Set([meals, notes, drinks].flatMap((plan) => [...plan.months.keys()]))]
+    .sort()
+    .reverse();
+  for (const [index, month] of months.entries()) {
+    await write(mealStore(diary), meals, month, (meal) => ({ ...meal, ...labelsOf(meal), userId }));
+    await recordLinks(diary, linksIn(month));
+    await write(noteStore(diary), notes, month, (note) => {
+      const mealMonth = linkedMeal(note.mealId)?.month ?? null;
+      return { ...note, userId, mealId: mealMonth && note.mealId, mealMonth };
+    });
+    await write(drinkStore(diary), drinks, month, (drink) => ({ ...drink, userId }));
+    await onProgress?.((index + 1) / months.length);
+  }
   return { meals: meals.count, notes: notes.count, drinks: drinks.count, ...reminders };
 }

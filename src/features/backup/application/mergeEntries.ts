@@ -13,8 +13,8 @@ export interface Known {
 export interface MergePlan<E> {
   /** Where every entry will be once the plan is carried out. */
   known: Map<string, Known>;
-  /** Newest first, so that a store that fills up has taken what matters most. */
-  months: { month: Month; entries: E[]; leaving: EntryRef[] }[];
+  /** What each month gains, and which of those entries another month gives up. */
+  months: Map<Month, { entries: E[]; leaving: EntryRef[] }>;
   count: number;
 }
 
@@ -32,8 +32,9 @@ export async function planMerge<E extends Versioned>(
   await store.settle();
   const stored = new Map<string, Known>();
   for (const month of await store.months()) {
-    for (const entry of (await store.month(month).read()).value.entries)
-      stored.set(entry.id, knownAs(entry));
+    // An empty update, since iOS reads back the month that an earlier attempt failed to write.
+    const { entries } = await store.month(month).update((value) => value);
+    for (const entry of entries) stored.set(entry.id, knownAs(entry));
   }
 
   const known = new Map(stored);
@@ -45,18 +46,14 @@ export async function planMerge<E extends Versioned>(
     known.set(entry.id, knownAs(entry));
   }
 
-  const months = new Map<Month, MergePlan<E>['months'][number]>();
+  const months: MergePlan<E>['months'] = new Map();
   for (const entry of winners.values()) {
     const month = monthOf(entry.day);
-    const batch = months.get(month) ?? { month, entries: [], leaving: [] };
+    const batch = months.get(month) ?? { entries: [], leaving: [] };
     months.set(month, batch);
     batch.entries.push(entry);
     const was = stored.get(entry.id)?.month;
     if (was && was !== month) batch.leaving.push({ id: entry.id, month: was });
   }
-  return {
-    known,
-    months: [...months.values()].sort((a, b) => (a.month < b.month ? 1 : -1)),
-    count: winners.size,
-  };
+  return { known, months, count: winners.size };
 }

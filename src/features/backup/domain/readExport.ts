@@ -7,7 +7,7 @@ const MAX_FILE_MB = 100;
 export class ImportFileError extends Error {}
 
 const FOREIGN = 'This file is not an export from Food Hunger Diary.';
-const markSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.int() });
+const markSchema = z.object({ format: z.literal(EXPORT_FORMAT), version: z.optional(z.unknown()) });
 
 const ITEM_NAMES: Record<string, string> = {
   meals: 'meal',
@@ -55,9 +55,14 @@ export async function readExport(file: PickedFile): Promise<ExportedDiary> {
   const content = parseJson(text);
   const mark = markSchema.safeParse(content);
   if (!mark.success) throw new ImportFileError(FOREIGN);
-  if (mark.data.version > EXPORT_VERSION) {
+  if (Number(mark.data.version) > EXPORT_VERSION) {
     throw new ImportFileError(
       'This file is from a newer version of the app. Update the app, then import it.',
+    );
+  }
+  if (text.includes('\ufffd')) {
+    throw new ImportFileError(
+      'This file was saved again in another text encoding, which spoilt some letters. Use the original export, or save it as UTF-8.',
     );
   }
   const { data, error } = exportSchema.safeParse(content);

@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { DeliveryNotices } from '@/features/reminders/ui/DeliveryNotices';
 import { useDiary, useFormats } from '@/shared/diary/hooks';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { explainFailure } from '@/shared/storage/storageError';
@@ -93,6 +94,8 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
       {result && (
         <Notice kind="result" icon="checkmark-circle-outline" message={summaryOf(result)} />
       )}
+      {/* A new phone has never been asked for the permission. */}
+      {result && file?.reminders?.some(({ enabled }) => enabled) && <DeliveryNotices anyEnabled />}
       {!!importing.failure && <Notice kind="problem" message={importing.failure} />}
       {importing.busy && <Meter label="Importing" fraction={progress} />}
       {file ? (
