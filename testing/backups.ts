@@ -7,8 +7,7 @@ import { noteStore } from '@/features/notes/application/noteStore';
 import { linkedMealRef } from '@/features/notes/domain/note';
 import { allEntries } from './entries';
 
-export const fixturePath = (name) => path.join(__dirname, 'fixtures', name);
-export const fixture = (name) => readFileSync(fixturePath(name), 'utf8');
+export const fixture = (name) => readFileSync(path.join(__dirname, 'fixtures', name), 'utf8');
 
 const OWNER = {
   email: 'diarist@example.com',

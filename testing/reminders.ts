@@ -1,6 +1,6 @@
 import { blankReminder, PRESETS } from '@/features/reminders/domain/reminder';
 
-export const [LUNCH, DINNER, WATER, EVENING_NOTE] = PRESETS;
+export const [LUNCH, , WATER, EVENING_NOTE] = PRESETS;
 
 export const reminderWith = (id, details = {}) => ({ ...blankReminder(id), label: id, ...details });
 

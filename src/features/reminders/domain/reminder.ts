@@ -3,8 +3,8 @@ import { idSchema, intBetween, orNull, textUpTo } from '@/shared/entries/fields'
 import { minutesOf, timeAt, timeOfDaySchema, type TimeOfDay } from '@/shared/time/day';
 
 export const MAX_REMINDERS = 10;
-export const MAX_SLOTS = 12;
-export const LABEL_MAX = 40;
+const MAX_SLOTS = 12;
+const LABEL_MAX = 40;
 export const INTERVAL_HOURS = { min: 1, max: 12 };
 /** iOS keeps this many pending notifications, and drops the rest without a word. */
 const MAX_TRIGGERS = 64;

@@ -24,12 +24,15 @@ test('eight fast taps are eight drinks, and one undo takes the tick away', async
   await settle();
   shows('Water: 2,000 of 2,000 ml');
   expect(selectionAsync).toHaveBeenCalledTimes(8);
+  await press('Undo');
+  shows('Water: 1,750 of 2,000 ml');
+  await openTab('Calendar');
+  shows('March 9, no meals');
+
+  await openTab('Today');
+  await press('+250 ml');
   await openTab('Calendar');
   shows('March 9, no meals, water goal met');
-  await press('Undo');
-  shows('March 9, no meals');
-  await openTab('Today');
-  shows('Water: 1,750 of 2,000 ml');
 });
 
 test('the total starts again at local midnight while the app stays open', async () => {
