@@ -4,6 +4,7 @@ import { createNamespace } from '@/shared/storage/namespace';
 import { signInRecordSchema, type Session, type SignInRecord } from '../domain/session';
 import {
   AuthError,
+  isRefusal,
   type AuthGateway,
   type Credentials,
   type SignedIn,
@@ -53,12 +54,6 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
     );
   }
 
-  async function signedIn(): Promise<Session> {
-    const { session } = await record.load();
-    if (!session) throw new AuthError('refused');
-    return session;
-  }
-
   // The token is stored behind its owner's id, so it is never sent for another account.
   async function tokenOf(userId: string): Promise<string> {
     const stored = await tokens.get();
@@ -70,9 +65,9 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
   const dropToken = (): Promise<void> => tokens.clear().catch(() => undefined);
 
   async function finishErasing(): Promise<void> {
-    const { erasing } = await record.load();
+    const { erasing, session } = await record.load();
     if (erasing === null) return;
-    await dropToken();
+    if (!session) await dropToken();
     await eraseDiary(device, erasing);
     await change({ erasing: null });
   }
@@ -91,27 +86,40 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
   }
 
   async function removeFromDevice(userId: string): Promise<void> {
-    await change({ session: null, erasing: userId });
+    // Someone else may have signed in while the server was answering.
+    await record.update(({ session }) => ({
+      session: session?.userId === userId ? null : session,
+      erasing: userId,
+    }));
     await finishErasing();
   }
 
-  async function deleteAccount(password?: string): Promise<void> {
-    const { userId, email } = await signedIn();
-    if (password !== undefined) {
-      const fresh = await gateway.logIn({ email, password });
-      // The address may have been given up and signed up again since.
-      if (fresh.userId !== userId) throw new AuthError('refused');
-      await tokens.set(`${userId} ${fresh.token}`);
-    }
-    await changeSession({ deleting: true });
+  /** The token goes first: if it has deleted the account already, no password works any more. */
+  async function deleteOnServer({ userId, email }: Session, password?: string): Promise<void> {
     try {
       await gateway.deleteAccount(await tokenOf(userId));
+    } catch (error) {
+      if (password === undefined || !isRefusal(error)) throw error;
+      const fresh = await gateway.logIn({ email, password });
+      // The address may have been given up and signed up again since.
+      if (fresh.userId !== userId) throw error;
+      await tokens.set(`${userId} ${fresh.token}`);
+      await gateway.deleteAccount(fresh.token);
+    }
+  }
+
+  async function deleteAccount(password?: string): Promise<void> {
+    const { session } = await record.load();
+    if (!session) throw new AuthError('refused');
+    await changeSession({ deleting: true });
+    try {
+      await deleteOnServer(session, password);
     } catch (error) {
       // The user is told that it failed, so it must not happen by surprise at a later launch.
       await changeSession({ deleting: false });
       throw error;
     }
-    await removeFromDevice(userId);
+    await removeFromDevice(session.userId);
   }
 
   return {
@@ -127,7 +135,8 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
     reportTrial: async (userId, startedAt) => gateway.reportTrial(await tokenOf(userId), startedAt),
 
     async signOut() {
-      const token = await tokenOf((await signedIn()).userId).catch(() => null);
+      const { session } = await record.load();
+      const token = session && (await tokenOf(session.userId).catch(() => null));
       await change({ session: null });
       await dropToken();
       // Signing out works offline too.

@@ -15,6 +15,9 @@ export class AuthError extends Error {
   }
 }
 
+export const isRefusal = (error: unknown): boolean =>
+  error instanceof AuthError && error.kind === 'refused';
+
 export interface Credentials {
   email: string;
   password: string;

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { AuthError } from '@/features/account/application/authGateway';
+import { isRefusal } from '@/features/account/application/authGateway';
 import { useAccount, useSignedIn } from '@/features/account/application/hooks';
 import { explainAuthFailure } from '@/features/account/ui/explainAuthFailure';
 import { PasswordField } from '@/features/account/ui/PasswordField';
@@ -11,6 +11,7 @@ import { Confirm } from '@/shared/ui/Dialog';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 import { Text } from '@/shared/ui/Text';
+import { showToast } from '@/shared/ui/toast';
 import { useAction } from '@/shared/ui/useAction';
 
 export function DeleteAccountScreen(): ReactElement {
@@ -20,14 +21,23 @@ export function DeleteAccountScreen(): ReactElement {
   /** Undefined until the server has refused the token. */
   const [password, setPassword] = useState<string>();
 
+  /** Signing out takes this screen away, so what happens after that is told in a toast. */
+  async function announce(removal: Promise<void>, done: string): Promise<void> {
+    try {
+      await removal;
+      showToast({ message: done });
+    } catch (error) {
+      if (account.record.peek()?.erasing !== userId) throw error;
+      showToast({ message: 'The rest of your diary will be removed when the app next starts.' });
+    }
+  }
+
   const deleting = useAction(
     async () => {
       try {
-        await account.deleteAccount(password);
+        await announce(account.deleteAccount(password), 'Your account and diary are deleted.');
       } catch (error) {
-        const needsPassword =
-          password === undefined && error instanceof AuthError && error.kind === 'refused';
-        if (!needsPassword) throw error;
+        if (password !== undefined || !isRefusal(error)) throw error;
         setPassword('');
       }
     },
@@ -38,8 +48,8 @@ export function DeleteAccountScreen(): ReactElement {
     <Screen back title="Delete account" subtitle={email}>
       <Card flush title="Keep a copy first">
         <Text variant="small" tone="muted" className="px-4 pb-1">
-          Deleting removes your sign-in and your whole diary from this device. There is no other
-          copy.
+          Deleting removes your account from our server and your whole diary from this device. We
+          have no copy of the diary.
         </Text>
         <ExportRow />
       </Card>
@@ -95,7 +105,9 @@ export function DeleteAccountScreen(): ReactElement {
           message="This cannot be undone. If the account still exists, it stays."
           confirm="Remove diary"
           onDismiss={() => setAsking(null)}
-          onConfirm={() => account.removeFromDevice(userId)}
+          onConfirm={() =>
+            announce(account.removeFromDevice(userId), 'Your diary is removed from this device.')
+          }
         />
       )}
     </Screen>

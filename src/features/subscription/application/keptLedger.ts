@@ -1,6 +1,12 @@
 import type { Diary } from '@/shared/diary/diary';
 import { defineCell } from '@/shared/storage/cell';
-import { EMPTY_LEDGER, ledgerSchema, mergeLedgers, type Ledger } from '../domain/ledger';
+import {
+  adoptLedger,
+  EMPTY_LEDGER,
+  ledgerSchema,
+  mergeLedgers,
+  type Ledger,
+} from '../domain/ledger';
 
 export const ledgerCell = defineCell({
   name: 'access',
@@ -25,11 +31,10 @@ export function keepLedger(diary: Diary): KeptLedger {
   let ledger = EMPTY_LEDGER;
   let seen: Ledger | undefined;
 
-  function takeStored(): boolean {
-    const stored = cell.peek();
+  function takeStored(stored = cell.peek()): boolean {
     if (!stored || stored === seen) return false;
+    ledger = seen ? mergeLedgers(stored, ledger) : adoptLedger(stored, ledger);
     seen = stored;
-    ledger = mergeLedgers(stored, ledger);
     return true;
   }
 
@@ -45,9 +50,13 @@ export function keepLedger(diary: Diary): KeptLedger {
       ledger = next;
       writing += 1;
       await cell
-        .update((stored) => (seen = ledger = mergeLedgers(ledger, stored)))
-        // The next reading of the clock writes it again.
+        .update((stored) => {
+          if (!seen) takeStored(stored);
+          return (ledger = mergeLedgers(ledger, stored));
+        })
+        // After a failure, the next reading of the clock writes it again.
         .catch(() => undefined);
+      seen = cell.peek() ?? seen;
       writing -= 1;
     },
     watch: (listener) =>

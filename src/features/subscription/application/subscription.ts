@@ -93,6 +93,8 @@ export function createSubscription(
     const wait = untilNextExpiry(readClock(kept.current(), clock.now()));
     // Further ahead, the clock's minute tick comes first.
     if (watching && wait <= MINUTE_MS) expiryTimer = setTimeout(() => takeReading(), wait);
+    // Time can run out between two readings, and the wait for the store must always end.
+    if (watching && access.reason === 'checking' && checksUnderWay === 0) void check();
   }
 
   function commit(change: (ledger: Ledger) => Ledger): Promise<void> {
@@ -104,11 +106,11 @@ export function createSubscription(
 
   function takeReading({ andCheck = false } = {}): void {
     const { access, pending } = state.getState();
-    const ranOut = access.allowed && !decide().allowed;
+    const ranOut = access.allowed && decide().reason !== access.reason;
     // An earlier failure says nothing about now, so the store is asked before the Paywall shows.
     if (ranOut) unreachable = false;
-    void commit((ledger) => ledger);
     if (andCheck || ranOut || pending) void check();
+    void commit((ledger) => ledger);
   }
 
   function accept(question: number, entitlement: Entitlement): Promise<void> {
@@ -180,6 +182,17 @@ export function createSubscription(
     return outcome;
   }
 
+  /** A success is numbered when it arrives: a check that ran beside it may have known less. */
+  async function transact(work: () => Promise<Entitlement | null>): Promise<boolean> {
+    const question = (asked += 1);
+    const entitlement = (await work()) ?? NO_ENTITLEMENT;
+    const overtaken = asked > question;
+    await accept(entitlement.active ? (asked += 1) : question, entitlement);
+    // Or it knew more, such as a refund, so the store is asked once again.
+    if (entitlement.active && overtaken) void check();
+    return entitlement.active;
+  }
+
   async function replaceTrial(startedAt: number): Promise<void> {
     reported += 1;
     await commit((ledger) => ({ ...ledger, trial: trialFrom(startedAt) }));
@@ -221,20 +234,14 @@ export function createSubscription(
       void askServer();
     },
 
-    // A success is numbered when it arrives: a check that ran beside the purchase knew less.
     purchase: (productId) =>
-      attempt('purchase', async () => {
-        const entitlement = await billing.purchase(productId);
-        await accept((asked += 1), entitlement);
-        return entitlement.active ? 'subscribed' : 'pending';
-      }),
+      attempt('purchase', async () =>
+        (await transact(() => billing.purchase(productId))) ? 'subscribed' : 'pending',
+      ),
 
     restore: () =>
-      attempt('restore', async () => {
-        const question = (asked += 1);
-        const entitlement = (await billing.restore()) ?? NO_ENTITLEMENT;
-        await accept(entitlement.active ? (asked += 1) : question, entitlement);
-        return entitlement.active ? 'restored' : 'nothingFound';
-      }),
+      attempt('restore', async () =>
+        (await transact(() => billing.restore())) ? 'restored' : 'nothingFound',
+      ),
   };
 }

@@ -83,6 +83,12 @@ export function correctTrial(
   };
 }
 
+/** The first sight of the stored ledger: its trial is the true one, and any answer since is newer. */
+export const adoptLedger = (stored: Ledger, { trial, cache }: Ledger): Ledger => ({
+  trial: stored.trial ?? trial,
+  cache: cache ? { ...cache, serial: cache.serial + (stored.cache?.serial ?? 0) } : stored.cache,
+});
+
 /** Another browser tab may have stored a newer answer from the store. */
 export const mergeLedgers = (preferred: Ledger, other: Ledger): Ledger => ({
   trial: preferred.trial ?? other.trial,

@@ -14,6 +14,7 @@ export function AccessNotice(): ReactElement | null {
   const navigation = useNavigation();
   const subscription = useSubscription();
   const access = useAccess();
+  const checking = useSubscriptionState((state) => state.checking);
   const unexplained = useSubscriptionState((state) => state.trialUnexplained);
 
   if (access.cacheHoursLeft !== null && access.cacheHoursLeft <= LAST_CACHE_HOURS) {
@@ -22,7 +23,12 @@ export function AccessNotice(): ReactElement | null {
         icon="cloud-offline-outline"
         message={`Your subscription could not be checked lately. Connect within ${counted(Math.max(1, access.cacheHoursLeft), 'hour')} to keep the diary open.`}
       >
-        <Button variant="quiet" label="Check now" onPress={() => void subscription.check()} />
+        <Button
+          variant="quiet"
+          label="Check now"
+          busy={checking}
+          onPress={() => void subscription.check()}
+        />
       </Notice>
     );
   }

@@ -50,7 +50,7 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
   const navigation = useNavigation();
   const { plans, reload } = usePlans();
   const [chosenId, setChosenId] = useState<string>();
-  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [outcome, setOutcome] = useState<Outcome | 'retried' | null>(null);
 
   const offered = Array.isArray(plans) ? plans : [];
   const chosen = offered.find(({ productId }) => productId === chosenId) ?? offered[0];
@@ -64,7 +64,7 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
   }
 
   function retry(): void {
-    setOutcome(null);
+    setOutcome('retried');
     reload();
     void subscription.check();
   }
@@ -83,7 +83,9 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
     );
   }
 
-  const message = outcome && outcome !== 'pending' ? OUTCOME_MESSAGES[outcome] : null;
+  const retryFailed = !checking && (access.showRetry || plans === 'failed');
+  const told = outcome === 'retried' ? retryFailed && 'unreachable' : outcome;
+  const message = told && told !== 'pending' && OUTCOME_MESSAGES[told];
   const retryLeads = access.reason === 'unverified' || plans === 'failed';
   const footer = (
     <>
