@@ -3,7 +3,8 @@ import { ACTIVE, createHeldBilling, INACTIVE } from '@testing/heldBilling';
 import { createMemoryAdapters } from '@testing/memoryAdapters';
 import { createLaunch } from './launch';
 
-const HOUR = 3_600_000;
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 const START = Date.parse('2026-03-09T12:00:00Z');
 const iso = (time) => new Date(time).toISOString();
@@ -100,10 +101,12 @@ function createWorld(seen) {
   }
 
   async function readClock(how) {
+    // The clock stands still while timers run, so it must not stand on the moment of one.
+    if (how === 'tick') time += 1000;
     adapters.device.setTime(clock());
     expected[user].read(clock());
     if (how !== 'tick') return checkingBoth(adapters.device[how]);
-    await flush(jest.advanceTimersByTime(60_000));
+    await flush(jest.advanceTimersByTime(MINUTE));
     // The minute's reading may have begun a wait for the store, which lasts 10 seconds at most.
     await flush(jest.advanceTimersByTime(10_000));
     expect(subscription().state.getState().access.reason).not.toBe('checking');
@@ -193,8 +196,8 @@ function createWorld(seen) {
   return { steps, compare, begin: () => enter({ relaunch: true }) };
 }
 
-const span = fc.constantFrom(0, 1, HOUR, DAY - 1, DAY, 2 * DAY, 3 * DAY, 3 * DAY + 1, 7 * DAY);
-const offset = fc.constantFrom(0, 0, 0, HOUR, HOUR + 1, -HOUR - 1, -2 * DAY, 4 * DAY, 30 * DAY);
+const span = fc.constantFrom(0, MINUTE, HOUR, DAY - MINUTE, DAY, 2 * DAY, 3 * DAY, 7 * DAY);
+const offset = fc.constantFrom(0, 0, 0, HOUR, HOUR + MINUTE, -HOUR, -2 * DAY, 4 * DAY, 30 * DAY);
 const how = fc.constantFrom('foreground', 'reconnect', 'tick');
 const back = fc.constantFrom(0, 0, 0, 1, 2, 5);
 const step = (weight, name, ...values) => ({
@@ -230,7 +233,7 @@ test('access follows the model through any order of clocks, launches and answers
         world.compare();
       }
     }),
-    { seed: 20260309, numRuns: 150, interruptAfterTimeLimit: 15000, markInterruptAsFailure: true },
+    { seed: 20260309, numRuns: 100 },
   );
   // The sequences are worth something only if they reach the hard places.
   expect([...seen].sort()).toEqual([

@@ -61,14 +61,11 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
     return stored.slice(userId.length + 1);
   }
 
-  // A token left behind is inert without the session.
-  const dropToken = (): Promise<void> => tokens.clear().catch(() => undefined);
-
   async function finishErasing(): Promise<void> {
     const { erasing, session } = await record.load();
     if (erasing === null) return;
-    if (!session) await dropToken();
     await eraseDiary(device, erasing);
+    if (!session) await tokens.clear();
     await change({ erasing: null });
   }
 
@@ -138,7 +135,8 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
       const { session } = await record.load();
       const token = session && (await tokenOf(session.userId).catch(() => null));
       await change({ session: null });
-      await dropToken();
+      // A token left behind is inert without the session.
+      await tokens.clear().catch(() => undefined);
       // Signing out works offline too.
       if (token) gateway.logOut(token).catch(() => undefined);
     },

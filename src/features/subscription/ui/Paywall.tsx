@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/shared/ui/Button';
 import { Choices } from '@/shared/ui/Choices';
 import type { IconName } from '@/shared/ui/Icon';
@@ -16,7 +17,7 @@ import type { Access } from '../domain/access';
 import { usePlans } from './usePlans';
 import { OUTCOME_MESSAGES, statusOf, trialLeft } from './wording';
 
-const DIARY_IS_KEPT = 'Your diary is kept on this device, and you can export it from Settings.';
+const DIARY_IS_KEPT = 'Your diary is kept, and you can always export it.';
 const PLAN_NAMES = { year: 'Yearly', month: 'Monthly' };
 
 const priceOf = ({ price, period }: Plan): string => `${price} a ${period}`;
@@ -92,14 +93,7 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
       {!!message && (
         <Notice kind={outcome === 'nothingFound' ? 'result' : 'problem'} message={message} />
       )}
-      {(retryLeads || access.showRetry) && (
-        <Button
-          label="Retry"
-          variant={retryLeads ? 'primary' : 'secondary'}
-          busy={checking}
-          onPress={retry}
-        />
-      )}
+      {retryLeads && <Button label="Retry" busy={checking} onPress={retry} />}
       {chosen && (
         <Button
           label={`Subscribe for ${priceOf(chosen)}`}
@@ -109,13 +103,24 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
           onPress={() => void attempt(subscription.purchase(chosen.productId))}
         />
       )}
-      <Button
-        label="Restore"
-        variant="quiet"
-        busy={busy === 'restore'}
-        disabled={busy === 'purchase'}
-        onPress={() => void attempt(subscription.restore())}
-      />
+      <View className="flex-row flex-wrap justify-center">
+        <Button
+          label="Restore"
+          variant="quiet"
+          busy={busy === 'restore'}
+          disabled={busy === 'purchase'}
+          onPress={() => void attempt(subscription.restore())}
+        />
+        {access.showRetry && !retryLeads && (
+          <Button
+            label="Retry"
+            variant="quiet"
+            busy={checking}
+            disabled={busy !== null}
+            onPress={retry}
+          />
+        )}
+      </View>
     </>
   );
 
@@ -129,7 +134,7 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
         </Notice>
       )}
       {plans === 'loading' && <Loading label="Loading plans" />}
-      {plans === 'failed' && (
+      {plans === 'failed' && access.reason !== 'unverified' && (
         <Notice
           icon="cloud-offline-outline"
           message="The plans could not be loaded from the store."
@@ -144,26 +149,35 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
           options={offered.map((plan) => ({
             value: plan.productId,
             icon: plan.period === 'year' ? 'calendar-outline' : 'calendar-clear-outline',
-            label: `${PLAN_NAMES[plan.period]}, ${priceOf(plan)}`,
-            caption: `Renews every ${plan.period}`,
+            label: priceOf(plan),
+            caption: `${PLAN_NAMES[plan.period]} plan`,
+            spoken: `${PLAN_NAMES[plan.period]}, ${priceOf(plan)}`,
           }))}
         />
       )}
       {testStore && (
-        <Notice icon="flask-outline" message="This is a test store. No money is charged." />
+        <Text variant="label" tone="accent" className="text-center">
+          This is a test store. No money is charged.
+        </Text>
       )}
-      <Text variant="caption" tone="muted" className="text-center">
-        Your store account is charged when you confirm. The subscription renews at the same price
-        until you cancel it in the store, at least 24 hours before a period ends.
-      </Text>
-      <LegalLinks />
-      {!onClose && (
-        <Button
-          variant="quiet"
-          label="Export your diary in Settings"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
-        />
+      {chosen && (
+        <Text variant="caption" tone="muted" className="text-center">
+          Your store account is charged when you confirm. The subscription renews at{' '}
+          {priceOf(chosen)} until you cancel it in the store, at least 24 hours before a period
+          ends.
+        </Text>
       )}
+      <View>
+        {!onClose && (
+          <Button
+            variant="quiet"
+            icon="share-outline"
+            label="Export your diary in Settings"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Settings' })}
+          />
+        )}
+        <LegalLinks />
+      </View>
     </Sheet>
   );
 }

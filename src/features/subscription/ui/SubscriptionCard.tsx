@@ -14,6 +14,7 @@ export function SubscriptionCard(): ReactElement {
   const { subscription, testStore } = useSubscriptionServices();
   const access = useAccess();
   const restoring = useSubscriptionState((state) => state.busy === 'restore');
+  const pending = useSubscriptionState((state) => state.pending);
   const [result, setResult] = useState<{ message: string | null; reason: string }>();
 
   async function restore(): Promise<void> {
@@ -25,7 +26,11 @@ export function SubscriptionCard(): ReactElement {
 
   return (
     <Card flush title="Subscription">
-      <Row icon="leaf-outline" title={statusOf(access)} caption="Status" />
+      <Row
+        icon="leaf-outline"
+        title={statusOf(access)}
+        caption={pending ? 'A purchase is waiting for approval' : 'Status'}
+      />
       {access.reason === 'trial' && (
         <Row
           icon="pricetags-outline"
