@@ -191,7 +191,7 @@ test('a note that is open as the trial ends is saved, and the Paywall follows', 
   const app = await renderApp();
   await openTab('Notes');
   await press('New note');
-  await typeInto(/^What was going on|^Note/, 'A long day.');
+  await typeInto('What was going on?', 'A long day.');
   await app.jumpTo(hoursIn(AFTER_TRIAL));
   await press('Save');
   expectText('Your trial has ended');

@@ -156,7 +156,7 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
         />
       )}
       {testStore && (
-        <Text variant="label" tone="accent" className="text-center">
+        <Text variant="small" className="text-center">
           This is a test store. No money is charged.
         </Text>
       )}
