@@ -49,7 +49,7 @@ export function Button({
     <Pressable
       ref={ref}
       role="button"
-      aria-label={spoken ?? label}
+      aria-label={spoken ?? (icon && label)}
       aria-busy={busy}
       disabled={disabled}
       // Not `disabled` while busy, which would throw keyboard focus off the button.
