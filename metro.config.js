@@ -15,10 +15,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-/** Zod's index files keep these from being shaken out, and they are two thirds of its size. */
+/** The app uses none of these, and they are two thirds of zod's size. */
 const UNUSED_ZOD =
   /\/zod\/v4\/(locales\/index|mini\/(coerce|deserialize)|core\/(compile|serialize|to-json-schema|json-schema[\w-]*))\.js$/;
-/** Phones would get these as CommonJS, which cannot be shaken and brings a second copy along. */
+/** Phones would get these as CommonJS, with a second copy of react-hook-form. */
 const AS_ES_MODULES = /^(zod|@hookform\/resolvers)(\/|$)/;
 
 config.resolver.resolveRequest = (context, name, platform) => {

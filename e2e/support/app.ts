@@ -19,7 +19,7 @@ export async function submitCredentials(page, submit, email, password = PASSWORD
 }
 
 /** Creates an account and stops on the first step of onboarding. */
-export async function createAccount(page, email = newEmail()) {
+async function createAccount(page, email = newEmail()) {
   await page.goto('/');
   await button(page, 'New here? Sign up').click();
   await submitCredentials(page, 'Create account', email);

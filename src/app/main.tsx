@@ -2,14 +2,14 @@ import './global.css';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { enableScreens } from 'react-native-screens';
-import { installKeyboardSupport } from '@/shared/ui/focus';
+import { installInput } from '@/shared/platform/installInput';
 import { App } from './App';
 import { deviceAdapters } from './deviceAdapters';
 import { loadFonts } from './fonts';
 import { createLaunch } from './launch';
 
 void preventAutoHideAsync();
-installKeyboardSupport();
+installInput();
 // Off by default in a browser, where hidden tabs would still be laid out and take focus.
 enableScreens();
 

@@ -4,7 +4,6 @@ import { useDiary } from '@/shared/diary/hooks';
 import type { FormParams } from '@/shared/navigation/routes';
 import { Loading, Notice } from '@/shared/ui/Notice';
 import { Sheet, SheetBar } from '@/shared/ui/Sheet';
-import { hideToast } from '@/shared/ui/toast';
 import { beginForm, resumeForm, type Editable, type FormKind, type FormSession } from './drafts';
 
 interface Props<E extends Editable, V> {
@@ -25,9 +24,6 @@ export function FormOpener<E extends Editable, V>(props: Props<E, V>): ReactElem
   });
   const [session, setSession] = useState(() => (from ? null : beginForm(diary, kind)));
   const [problem, setProblem] = useState<string | null>(null);
-
-  // A toast would lie over the questions.
-  useEffect(hideToast, []);
 
   useEffect(() => {
     if (!from) return;

@@ -12,5 +12,3 @@ export function announce(message: string): void {
 
 /** On a phone every option stays focusable: arrow keys do not step through a group there. */
 export const outOfTabOrder = (_skipped: boolean): { tabIndex?: 0 | -1 } => ({});
-
-export function installKeyboardSupport(): void {}

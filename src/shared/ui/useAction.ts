@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 import { explainFailure } from '@/shared/storage/storageError';
 
+/** Work that is done sooner needs no spinner, which would only flash and delay it. */
+const SPINNER_AFTER_MS = 150;
+
 export interface Action<Args extends unknown[]> {
   /** Does nothing while an earlier run is under way, so a double tap acts once. */
   run(...args: Args): Promise<void>;
@@ -21,13 +24,14 @@ export function useAction<Args extends unknown[]>(
   async function run(...args: Args): Promise<void> {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    const spinner = setTimeout(() => setBusy(true), SPINNER_AFTER_MS);
     setFailure(null);
     try {
       await work(...args);
     } catch (error) {
       setFailure(explain(error));
     } finally {
+      clearTimeout(spinner);
       running.current = false;
       setBusy(false);
     }

@@ -17,7 +17,7 @@ import { PasswordField } from './PasswordField';
 const resolver = zodResolver(credentialsSchema);
 
 const MODES = {
-  logIn: { title: 'Welcome back', submit: 'Sign in', other: 'New here? Sign up' },
+  logIn: { title: 'Welcome', submit: 'Sign in', other: 'New here? Sign up' },
   signUp: {
     title: 'Start your diary',
     submit: 'Create account',

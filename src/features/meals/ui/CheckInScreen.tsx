@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, type ReactElement } from 'react';
-import { useForm, type DefaultValues } from 'react-hook-form';
+import { memo, useCallback, useRef, type ReactElement } from 'react';
+import { useForm, type DefaultValues, type UseFormReturn } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { useDiary } from '@/shared/diary/hooks';
 import { FormOpener } from '@/shared/forms/FormOpener';
 import { KeptForm } from '@/shared/forms/KeptForm';
 import type { FormParams } from '@/shared/navigation/routes';
 import { haptics } from '@/shared/platform/haptics';
+import { AfterFirstFrame } from '@/shared/ui/AfterFirstFrame';
 import { Choices } from '@/shared/ui/Choices';
 import { Sheet, SheetBar } from '@/shared/ui/Sheet';
 import { checkInForm, saveMeal, type CheckInSession } from '../application/meals';
@@ -27,14 +28,16 @@ interface Saved {
   onSaved(meal: Meal): void;
 }
 
-function CheckInForm({ session, onSaved }: Saved & { session: CheckInSession }): ReactElement {
+interface BodyProps extends Saved {
+  session: CheckInSession;
+  form: UseFormReturn<CheckInValues, unknown, CheckIn>;
+}
+
+/** Memoised, because `useForm` redraws its owner on mount and on Save, and each field follows itself. */
+const CheckInBody = memo(function CheckInBody({ session, form, onSaved }: BodyProps) {
   const diary = useDiary();
   const navigation = useNavigation();
   const scroll = useRef<ScrollView>(null);
-  const form = useForm<CheckInValues, unknown, CheckIn>({
-    resolver,
-    defaultValues: session.values as DefaultValues<CheckInValues>,
-  });
   const { control } = form;
   const scrollTo = useCallback(
     (y: number) => scroll.current?.scrollTo({ y: Math.max(0, y - 12), animated: false }),
@@ -73,29 +76,39 @@ function CheckInForm({ session, onSaved }: Saved & { session: CheckInSession }):
       >
         {(answer) => <HungerScale {...answer} />}
       </Question>
-      <Question
-        control={control}
-        scrollTo={scrollTo}
-        name="satisfaction"
-        title="How did you feel at the end?"
-        missing="Choose how you felt at the end."
-      >
-        {(answer) => <Choices {...answer} look="tile" options={SATISFACTION_OPTIONS} />}
-      </Question>
-      <Question
-        control={control}
-        scrollTo={scrollTo}
-        name="trigger"
-        title="What prompted you to eat?"
-        missing="Choose what prompted you to eat."
-      >
-        {(answer) => <Choices {...answer} look="tile" options={TRIGGER_OPTIONS} />}
-      </Question>
-      <ScaleHint control={control} />
-      <WindowQuestion control={control} original={session.original} />
-      <Extras control={control} />
+      <AfterFirstFrame>
+        <Question
+          control={control}
+          scrollTo={scrollTo}
+          name="satisfaction"
+          title="How did you feel at the end?"
+          missing="Choose how you felt at the end."
+        >
+          {(answer) => <Choices {...answer} look="tile" options={SATISFACTION_OPTIONS} />}
+        </Question>
+        <Question
+          control={control}
+          scrollTo={scrollTo}
+          name="trigger"
+          title="What prompted you to eat?"
+          missing="Choose what prompted you to eat."
+        >
+          {(answer) => <Choices {...answer} look="tile" options={TRIGGER_OPTIONS} />}
+        </Question>
+        <ScaleHint control={control} />
+        <WindowQuestion control={control} original={session.original} />
+        <Extras control={control} />
+      </AfterFirstFrame>
     </Sheet>
   );
+});
+
+function CheckInForm(props: Omit<BodyProps, 'form'>): ReactElement {
+  const form = useForm<CheckInValues, unknown, CheckIn>({
+    resolver,
+    defaultValues: props.session.values as DefaultValues<CheckInValues>,
+  });
+  return <CheckInBody {...props} form={form} />;
 }
 
 export function CheckInScreen({

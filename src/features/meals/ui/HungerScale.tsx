@@ -45,14 +45,16 @@ interface Props {
   firstRef: Ref<View>;
 }
 
-function Band({
-  word,
-  levels,
-  value,
-  onChange,
-  firstRef,
-}: (typeof HUNGER_BANDS)[number] & Omit<Props, 'label'>): ReactElement {
-  const chosen = value !== null && levels.includes(value);
+interface BandProps extends Omit<Props, 'label' | 'value'> {
+  word: string;
+  levels: number[];
+  /** The answer, if it lies in this band. */
+  value: number | null;
+  tabStop: number | null;
+}
+
+const Band = memo(function Band({ word, levels, value, tabStop, onChange, firstRef }: BandProps) {
+  const chosen = value !== null;
   return (
     <View style={{ flex: levels.length }} className="pb-1.5">
       {/* The edge lies behind the targets: six of them leave no room for it on a small phone. */}
@@ -66,7 +68,7 @@ function Band({
             ref={level === 0 ? firstRef : undefined}
             level={level}
             chosen={level === value}
-            tabStop={level === (value ?? 0)}
+            tabStop={level === tabStop}
             onChoose={onChange}
           />
         ))}
@@ -76,16 +78,25 @@ function Band({
       </Text>
     </View>
   );
-}
+});
+
+const within = (levels: number[], level: number | null): number | null =>
+  level !== null && levels.includes(level) ? level : null;
 
 /** Eleven targets, on a card for each word. */
-export function HungerScale({ label, ...answer }: Props): ReactElement {
+export function HungerScale({ label, value, ...answer }: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} className="gap-2">
       {(useLargeText() ? A_ROW_EACH : TWO_ROWS).map((bands, row) => (
         <View key={row} className="flex-row gap-2">
           {bands.map((band) => (
-            <Band key={band.word} {...band} {...answer} />
+            <Band
+              key={band.word}
+              {...band}
+              {...answer}
+              value={within(band.levels, value)}
+              tabStop={within(band.levels, value ?? 0)}
+            />
           ))}
         </View>
       ))}

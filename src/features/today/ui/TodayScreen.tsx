@@ -7,6 +7,7 @@ import { AccessNotice } from '@/features/subscription/ui/AccessNotice';
 import { AddWater } from '@/features/water/ui/AddWater';
 import { useFormats, useToday } from '@/shared/diary/hooks';
 import { DraftOffers } from '@/shared/forms/DraftOffers';
+import { AfterFirstFrame } from '@/shared/ui/AfterFirstFrame';
 import { FloatingButton } from '@/shared/ui/FloatingButton';
 import { Screen } from '@/shared/ui/Screen';
 import { StorageNotice } from '@/shared/ui/StorageNotice';
@@ -39,7 +40,9 @@ export function TodayScreen({ offer }: { offer?: ReactNode }): ReactElement {
       {offer}
       <FastingCard />
       <DayMeals day={today} empty="No meals logged yet today." />
-      <DayDrinks day={today} />
+      <AfterFirstFrame>
+        <DayDrinks day={today} />
+      </AfterFirstFrame>
     </Screen>
   );
 }
