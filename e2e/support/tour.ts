@@ -75,6 +75,7 @@ const TOURS = {
     await radio(page, 'Custom').click();
     await look('onboarding-fasting');
     await tap(page, 'Skip');
+    await expect(page.getByText('How much water a day?')).toBeInViewport();
     await look('onboarding-water');
     await tap(page, 'Continue');
     await see(page, 'Step 3 of 3');
@@ -117,6 +118,7 @@ const TOURS = {
     await tap(page, '+Custom', 'Add');
     await look('water-custom');
     await tap(page, 'Cancel', 'Log eating');
+    await see(page, 'What I ate');
     await look('check-in-blank');
     await tap(page, 'Save');
     await see(page, 'Choose how hungry you were.');

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type ScrollView } from 'react-native';
 import { useAccount } from '@/features/account/application/hooks';
 import { FastingFields } from '@/features/fasting/ui/FastingFields';
 import {
@@ -63,9 +63,13 @@ export function OnboardingScreen(): ReactElement {
     await account.finishGreeting();
   });
 
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [step]);
+
   const progress = `Step ${step + 1} of ${INTROS.length}`;
   return (
     <Sheet
+      scrollRef={scroll}
       top={
         <View className="gap-2 px-8 pb-6 pt-6">
           <Text variant="small" tone="onHeader" aria-live="polite">
