@@ -15,10 +15,13 @@ const HALF_STEPS = Array.from({ length: 129 }, (_, index) => index / 2);
 
 export default {
   content: ['./src/**/*.tsx', '!./src/**/*.test.tsx'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset ships no types
   presets: [require('nativewind/preset')],
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset takes the colour of placeholders from here.
+      gray: { 400: 'var(--color-muted)' },
       ...mapped(palettes.light, (_, name) => `var(--color-${name})`),
     },
     // Space is in points and type in rem, so that larger text does not widen the gutters.

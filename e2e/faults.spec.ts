@@ -64,7 +64,10 @@ test('two tabs saving at once keep every meal and drink', async ({ page, context
   const inBoth = (script, argument) =>
     Promise.all(tabs.map((tab) => tab.evaluate(script, argument)));
   await inBoth(() => {
-    const find = (name) => document.querySelector(`[aria-label="${name}"]`);
+    const find = (name) =>
+      [...document.querySelectorAll('button, [role=radio]')].find(
+        (control) => (control.ariaLabel ?? control.textContent) === name,
+      );
     const until = async (holds) => {
       while (!holds()) await new Promise((next) => setTimeout(next));
     };

@@ -81,7 +81,7 @@ test('the test store approves a pending purchase, refunds it, and resets the tri
   await pressInTestStore(page, 'Approve pending purchase');
   await expectOpen(page);
   await pressInTestStore(page, 'Refund subscription');
-  await expectLocked(page);
+  await expectLocked(page, 'Your subscription has ended');
   await pressInTestStore(page, 'Reset trial');
   await expectStatus(page, '7 days left in your trial');
 });

@@ -50,6 +50,8 @@ export async function renderApp({ signedIn = true, prepare = undefined, ...optio
 
 export async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
+  // Once for the screen, and once for what it draws after its first frame.
+  await settle();
   await settle();
 }
 

@@ -10,8 +10,8 @@ export const heading = (page, name) => page.getByRole('heading', { name, exact: 
 
 export const expectOpen = (page) => expect(button(page, 'Log eating')).toBeVisible();
 
-export async function expectLocked(page) {
-  await expect(heading(page, 'Your trial has ended')).toBeVisible();
+export async function expectLocked(page, title = 'Your trial has ended') {
+  await expect(heading(page, title)).toBeVisible();
   await expect(button(page, 'Log eating')).toHaveCount(0);
 }
 

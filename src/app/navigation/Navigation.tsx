@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import type { Routes } from '@/shared/navigation/routes';
 import { usePalette } from '@/shared/theme/usePalette';
+import { focusScreenIfLost } from '@/shared/ui/focus';
 import { hideToast } from '@/shared/ui/toast';
 import { linkingFrom } from './linking';
 
@@ -36,6 +37,7 @@ export function Navigation({ home, children }: Props): ReactElement {
   function onStateChange({ routes }: NavigationState): void {
     if (routes.length > depth.current) hideToast();
     depth.current = routes.length;
+    focusScreenIfLost();
   }
 
   return (

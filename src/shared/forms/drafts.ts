@@ -101,7 +101,18 @@ export async function resumeForm<E extends Editable, V>(
 ): Promise<FormSession<E, V> | null> {
   if (!('draftId' in from)) {
     const original = await kind.entries(diary).find(from);
-    return original && beginForm(diary, kind, original);
+    if (!original) return null;
+    // Saving the stored version anew would make an unfinished edit of it look spent.
+    const drafts = await kind
+      .drafts(diary)
+      .load()
+      .catch(() => []);
+    const unfinished = drafts.findLast(
+      (draft) => draft.entry.id === original.id && !isSpent(draft, original),
+    );
+    return unfinished
+      ? resumeForm(diary, kind, { draftId: unfinished.id })
+      : beginForm(diary, kind, original);
   }
   const draft = (await kind.drafts(diary).load()).find(({ id }) => id === from.draftId);
   if (!draft) return null;

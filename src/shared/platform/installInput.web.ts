@@ -3,6 +3,7 @@ const STEPS: Record<string, number> = { ArrowRight: 1, ArrowDown: 1, ArrowLeft: 
 /** React Native Web gives roles no keys but Enter. This adds Space, and arrows within a group. */
 function addKeys(): void {
   document.addEventListener('keydown', (event) => {
+    if (event.altKey || event.ctrlKey || event.metaKey) return;
     const control = event.target as HTMLElement;
     const role = control.getAttribute('role') ?? '';
     const group = control.closest('[role=radiogroup], [role=tablist]');

@@ -45,6 +45,8 @@ export interface Formats extends RegionalSettings {
   duration(milliseconds: number): string;
 }
 
+/** The same as in the app's English text, so that no screen mixes two sets of digits. */
+const DIGITS = 'latn';
 const A_SUNDAY = '2023-01-01';
 
 export function createFormats(settings: RegionalSettings): Formats {
@@ -57,6 +59,7 @@ export function createFormats(settings: RegionalSettings): Formats {
     dateFormats[style] ??= new Intl.DateTimeFormat(locale, {
       ...DATE_STYLES[style],
       calendar: 'gregory',
+      numberingSystem: DIGITS,
       timeZone: 'UTC',
     });
     return dateFormats[style].format(new Date(`${day}T12:00:00Z`));
@@ -82,7 +85,10 @@ export function createFormats(settings: RegionalSettings): Formats {
     weekday: (weekday, style) => date(shiftDay(A_SUNDAY, weekday), style),
     weekdays: Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1),
     number: (value) =>
-      (numberFormat ??= new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })).format(value),
+      (numberFormat ??= new Intl.NumberFormat(locale, {
+        maximumFractionDigits: 1,
+        numberingSystem: DIGITS,
+      })).format(value),
     duration(milliseconds) {
       const minutes = Math.ceil(milliseconds / MINUTE_MS);
       const parts = [`${Math.floor(minutes / 60)} h`, `${minutes % 60} min`];

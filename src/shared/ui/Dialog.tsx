@@ -1,6 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation, type NavigationProp, type ParamListBase } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { Button } from './Button';
+import { rememberFocus } from './focus';
 import { ErrorText } from './Notice';
 import { Text } from './Text';
 import { useAction } from './useAction';
@@ -14,6 +16,12 @@ interface DialogProps {
 
 /** Shown for as long as it is rendered. `Alert` would show nothing in a browser. */
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const [returnFocus] = useState(rememberFocus);
+  useEffect(() => returnFocus, [returnFocus]);
+  // A tapped reminder can open a screen over this, and iOS then closes it without telling.
+  useEffect(() => navigation.addListener('blur', onDismiss), [navigation, onDismiss]);
+
   return (
     <Modal
       transparent
@@ -62,8 +70,9 @@ export function Confirm({
   return (
     <Dialog {...dialog}>
       {!!action.failure && <ErrorText message={action.failure} />}
-      <Button label={confirm} variant="danger" busy={action.busy} onPress={action.run} />
+      {/* First, so that it has the focus and a repeated Enter destroys nothing. */}
       <Button label={cancel} variant="secondary" onPress={dialog.onDismiss} />
+      <Button label={confirm} variant="danger" busy={action.busy} onPress={action.run} />
     </Dialog>
   );
 }

@@ -46,7 +46,7 @@ export function Field({ label, hint, error, trailing, onBlur, ...input }: Props)
             onBlur?.(event);
           }}
           // No line height: iOS sets a single line off centre with one.
-          className={`min-w-0 flex-1 px-3.5 py-3 font-regular text-[1rem] text-ink web:outline-none web:placeholder:text-muted ${input.multiline ? 'min-h-40' : 'min-h-12'}`}
+          className={`min-w-0 flex-1 px-3.5 py-3 font-regular text-[1rem] text-ink web:outline-none ${input.multiline ? 'min-h-40' : 'min-h-12'}`}
         />
         {trailing}
       </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANTS = {
   display: 'font-regular text-display',
@@ -43,6 +43,10 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={2}
       {...(level && { role: 'heading', 'aria-level': level })}
+      // On a phone, `Text` does not pass `aria-live` on.
+      {...(Platform.OS === 'android' &&
+        rest['aria-live'] === 'polite' &&
+        !rest.role && { accessibilityLiveRegion: 'polite' })}
       {...rest}
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
     />

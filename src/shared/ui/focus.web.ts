@@ -10,3 +10,22 @@ export function announce(_message: string): void {}
 export const outOfTabOrder = (skipped: boolean): { tabIndex?: 0 | -1 } => ({
   tabIndex: skipped ? -1 : 0,
 });
+
+/** When the focused control has left with its screen, the new screen's title takes over. */
+export function focusScreenIfLost(): void {
+  requestAnimationFrame(() => {
+    const focused = document.activeElement;
+    if (focused !== document.body && focused?.getClientRects().length) return;
+    const title = [...document.querySelectorAll('h1')].find(({ offsetParent }) => offsetParent);
+    if (!title) return;
+    title.tabIndex = -1;
+    title.style.outline = 'none';
+    title.focus({ preventScroll: true });
+  });
+}
+
+/** Returns the way back to whatever has the focus now. */
+export function rememberFocus(): () => void {
+  const opener = document.activeElement as HTMLElement | null;
+  return () => opener?.focus({ preventScroll: true });
+}

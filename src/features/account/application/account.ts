@@ -36,6 +36,9 @@ export interface Account {
   forgetEverything(): Promise<void>;
 }
 
+/** Room held back, so that someone who signs out of a full device can sign in again to export. */
+const RESERVE = { name: 'reserve', text: ' '.repeat(256) };
+
 export function createAccount(device: Device, gateway: AuthGateway, tokens: TokenStore): Account {
   const record = openCell(createNamespace(device.storage, 'device/'), {
     name: 'sign-in',
@@ -76,10 +79,12 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
   ): Promise<void> {
     const { token, userId, createdAt, trialStartedAt } = reply;
     await finishErasing();
+    await record.store.remove([RESERVE.name]);
     await tokens.set(`${userId} ${token}`);
     await change({
       session: { userId, email, createdAt, trialStartedAt, greeting, deleting: false },
     });
+    await record.store.set(RESERVE.name, RESERVE.text).catch(() => undefined);
   }
 
   async function removeFromDevice(userId: string): Promise<void> {

@@ -4,7 +4,8 @@ import { useAccount } from '@/features/account/application/hooks';
 import { mealStore } from '@/features/meals/application/meals';
 import { noteStore } from '@/features/notes/application/noteStore';
 import { drinkStore } from '@/features/water/application/drinks';
-import { useDiary } from '@/shared/diary/hooks';
+import { useDiary, useToday } from '@/shared/diary/hooks';
+import { useEntries } from '@/shared/storage/hooks';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { saveOrOfferRetry } from '@/shared/ui/toast';
@@ -16,6 +17,8 @@ export function ImportOffer(): ReactElement | null {
   const { finishGreeting } = useAccount();
   const focused = useIsFocused();
   const picking = usePickExport();
+  // The one kind of entry that is made without leaving Today.
+  const drinks = useEntries(drinkStore(diary), useToday()).entries.length;
   const [empty, setEmpty] = useState(false);
 
   useEffect(() => {
@@ -24,7 +27,7 @@ export function ImportOffer(): ReactElement | null {
       .then((months) => (months.flat().length > 0 ? finishGreeting() : setEmpty(true)))
       // Settings offers Import all the same.
       .catch(() => undefined);
-  }, [diary, finishGreeting, focused]);
+  }, [diary, finishGreeting, focused, drinks]);
 
   if (!empty) return null;
   return (

@@ -16,6 +16,8 @@ export interface Access {
   allowed: boolean;
   reason: AccessReason;
   showRetry: boolean;
+  /** There was a subscription, and the store says that it is over. */
+  lapsed: boolean;
   /** Rounded up; 0 once the trial is over. */
   trialDaysLeft: number;
   /** Rounded up, and only while the reason is `cached`. */
@@ -38,6 +40,7 @@ export function decideAccess(ledger: Ledger, unreachable: boolean, now: number):
     allowed,
     reason,
     showRetry: !allowed && unreachable,
+    lapsed: cache?.active === false && cache.productId !== null,
     trialDaysLeft,
     cacheHoursLeft:
       cache && reason === 'cached' ? Math.ceil((CACHE_MS - cache.elapsedMs) / HOUR_MS) : null,

@@ -55,7 +55,8 @@ export const withAnswer = (ledger: Ledger, answer: Entitlement, now: number): Le
   ...ledger,
   cache: {
     active: answer.active,
-    productId: answer.productId,
+    // Kept when it ends, which tells a lapsed subscriber from someone who never paid.
+    productId: answer.productId ?? ledger.cache?.productId ?? null,
     expiresAt: answer.expiresAt,
     checkedAt: toIso(now),
     serial: (ledger.cache?.serial ?? 0) + 1,

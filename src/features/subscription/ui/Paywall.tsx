@@ -39,8 +39,8 @@ function introOf(access: Access): { icon: IconName; title: string; hint: string 
   }
   return {
     icon: 'leaf-outline',
-    title: 'Your trial has ended',
-    hint: `0 trial days left. Subscribe to go on with check-ins, notes and insights. ${DIARY_IS_KEPT}`,
+    title: access.lapsed ? 'Your subscription has ended' : 'Your trial has ended',
+    hint: `${access.lapsed ? '' : '0 trial days left. '}Subscribe to go on with check-ins, notes and insights. ${DIARY_IS_KEPT}`,
   };
 }
 

@@ -9,6 +9,7 @@ export const trialLeft = ({ trialDaysLeft }: Access): string =>
   `${counted(trialDaysLeft, 'day')} left in your trial`;
 
 export function statusOf(access: Access): string {
+  const what = access.lapsed ? 'Subscription' : 'Trial';
   return {
     subscribed: 'Subscribed',
     cached: 'Subscribed, as of the last check. The store cannot be reached just now.',
@@ -16,8 +17,8 @@ export function statusOf(access: Access): string {
     checking: 'Checking your subscription',
     unverified: 'Your subscription could not be checked',
     ended: access.showRetry
-      ? 'Trial ended. The store cannot be reached just now.'
-      : 'Trial ended, not subscribed',
+      ? `${what} ended. The store cannot be reached just now.`
+      : `${what} ended${access.lapsed ? '' : ', not subscribed'}`,
   }[access.reason];
 }
 
