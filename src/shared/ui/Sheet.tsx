@@ -69,7 +69,11 @@ export function SheetIntro({ icon, title, hint, level = 1 }: SheetIntroProps): R
   return (
     <View className="items-center gap-2">
       <IconCircle name={icon} size={64} />
-      <Text variant="title" level={level} className="max-w-full text-center">
+      <Text
+        variant={useLargeText() ? 'heading' : 'title'}
+        level={level}
+        className="max-w-full text-center"
+      >
         {title}
       </Text>
       <Text variant="small" tone="muted" className="text-center">
