@@ -41,7 +41,7 @@ export function monthsBetween(first: Day, last: Day): Month[] {
   return months;
 }
 
-const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_DAY = 24 * 60;
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 export const minutesOf = (time: TimeOfDay): number =>

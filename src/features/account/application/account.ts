@@ -1,15 +1,9 @@
 import { eraseAllDiaries, eraseDiary, type Device } from '@/shared/diary/diary';
 import { openCell, type Cell } from '@/shared/storage/cell';
 import { createNamespace } from '@/shared/storage/namespace';
+import type { Credentials, SignedInReply } from '../domain/api';
 import { signInRecordSchema, type Session, type SignInRecord } from '../domain/session';
-import {
-  AuthError,
-  isRefusal,
-  type AuthGateway,
-  type Credentials,
-  type SignedIn,
-  type TrialReport,
-} from './authGateway';
+import { AuthError, isRefusal, type AuthGateway, type TrialReport } from './authGateway';
 
 export interface TokenStore {
   get(): Promise<string | null>;
@@ -73,7 +67,7 @@ export function createAccount(device: Device, gateway: AuthGateway, tokens: Toke
   }
 
   async function begin(
-    reply: SignedIn,
+    reply: SignedInReply,
     email: string,
     greeting: Session['greeting'],
   ): Promise<void> {

@@ -1,3 +1,5 @@
+import type { Credentials, SignedInReply } from '../domain/api';
+
 export type AuthFailure =
   | 'unreachable'
   | 'timeout'
@@ -18,18 +20,6 @@ export class AuthError extends Error {
 export const isRefusal = (error: unknown): boolean =>
   error instanceof AuthError && error.kind === 'refused';
 
-export interface Credentials {
-  email: string;
-  password: string;
-}
-
-export interface SignedIn {
-  token: string;
-  userId: string;
-  createdAt: string;
-  trialStartedAt: string | null;
-}
-
 export interface TrialReport {
   trialStartedAt: string | null;
   /** Null from the stand-in, which tells no time. */
@@ -38,8 +28,8 @@ export interface TrialReport {
 
 /** Every method rejects with an `AuthError`, and with nothing else. */
 export interface AuthGateway {
-  signUp(credentials: Credentials): Promise<SignedIn>;
-  logIn(credentials: Credentials): Promise<SignedIn>;
+  signUp(credentials: Credentials): Promise<SignedInReply>;
+  logIn(credentials: Credentials): Promise<SignedInReply>;
   requestReset(email: string): Promise<void>;
   logOut(token: string): Promise<void>;
   /** Repeating it with the same token succeeds again, so an interrupted deletion can resume. */

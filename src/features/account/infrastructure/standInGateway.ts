@@ -1,14 +1,16 @@
 import * as z from 'zod/mini';
 
 import type { KeyValue } from '@/shared/storage/keyValue';
+import { createQueue } from '@/shared/storage/queue';
 
+import { AuthError, type AuthFailure, type AuthGateway } from '../application/authGateway';
 import {
-  AuthError,
-  type AuthFailure,
-  type AuthGateway,
-  type SignedIn,
-} from '../application/authGateway';
-import { credentialsSchema, emailSchema, signedInSchema, trialRequestSchema } from '../domain/api';
+  credentialsSchema,
+  emailSchema,
+  signedInSchema,
+  trialRequestSchema,
+  type SignedInReply,
+} from '../domain/api';
 
 const TOKEN_PREFIX = 'stand-in-token-';
 
@@ -34,29 +36,27 @@ function checked<Value>(schema: z.ZodMiniType<Value>, input: unknown): Value {
 /** Accounts with no server: any valid password signs in, and each address has one fixed token. */
 export function createStandInGateway(store: KeyValue): StandInGateway {
   let failure: AuthFailure | null = null;
-  let lastCall: Promise<unknown> = Promise.resolve();
+  const inTurn = createQueue();
 
   /** Calls take turns, since most of them read a record and then write it. */
   function answer<Reply>(work: () => Promise<Reply>): Promise<Reply> {
     if (failure) return Promise.reject(new AuthError(failure));
-    const call = lastCall.then(work).catch((error: unknown) => {
+    return inTurn(work).catch((error: unknown) => {
       throw error instanceof AuthError ? error : new AuthError('serverFault');
     });
-    lastCall = call.catch(() => undefined);
-    return call;
   }
 
-  async function find(userId: string): Promise<SignedIn | null> {
+  async function find(userId: string): Promise<SignedInReply | null> {
     const text = await store.get(keyOf(userId));
     return text === null ? null : signedInSchema.parse(JSON.parse(text));
   }
 
-  async function save(account: SignedIn): Promise<SignedIn> {
+  async function save(account: SignedInReply): Promise<SignedInReply> {
     await store.set(keyOf(account.userId), JSON.stringify(account));
     return account;
   }
 
-  function create(userId: string): Promise<SignedIn> {
+  function create(userId: string): Promise<SignedInReply> {
     const createdAt = new Date().toISOString();
     return save({ token: TOKEN_PREFIX + userId, userId, createdAt, trialStartedAt: null });
   }

@@ -1,6 +1,12 @@
 import * as z from 'zod/mini';
 import { idSchema, intBetween, orNull, textUpTo } from '@/shared/entries/fields';
-import { minutesOf, timeAt, timeOfDaySchema, type TimeOfDay } from '@/shared/time/day';
+import {
+  MINUTES_PER_DAY,
+  minutesOf,
+  timeAt,
+  timeOfDaySchema,
+  type TimeOfDay,
+} from '@/shared/time/day';
 
 export const MAX_REMINDERS = 10;
 const MAX_SLOTS = 12;
@@ -30,8 +36,6 @@ export const reminderSchema = z.object({
 export type Reminder = z.infer<typeof reminderSchema>;
 export type ReminderKind = Reminder['kind'];
 type Timing = Pick<Reminder, 'time' | 'intervalHours' | 'endTime'>;
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Minutes from the midnight before the start, so a slot on the next day is 1,440 or more. */
 function slotMinutes({ time, intervalHours, endTime }: Timing): number[] {
