@@ -35,6 +35,8 @@ export default {
   },
   // `font-medium` names a typeface here, and must not thicken it as well.
   corePlugins: { fontWeight: false },
+  // Otherwise every element carries some fifty unused variables, which slow each restyle.
+  experimental: { optimizeUniversalDefaults: true },
   plugins: [
     plugin(({ addBase }) =>
       addBase({

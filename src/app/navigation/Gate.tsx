@@ -14,13 +14,11 @@ import {
 } from '@/features/subscription/application/hooks';
 import { PlansScreen } from '@/features/subscription/ui/PlansScreen';
 import { WaterSettingsScreen } from '@/features/water/ui/WaterSettingsScreen';
+import { layers } from '@/shared/navigation/layers';
 import { FORMS } from './linking';
-import { navigationRef, Stack, STACK_OPTIONS } from './Navigation';
+import { navigationRef, Stack, STACK_PROPS } from './Navigation';
 import { CheckInRoute, MealDetailRoute, RemindersRoute, TestStoreRoute } from './routes';
 import { Tabs } from './Tabs';
-
-// Full screen, because a sheet can be swiped away by accident and misplaces the keyboard.
-const MODAL = { presentation: 'fullScreenModal' } as const;
 
 const onNavigation = (listener: () => void): (() => void) =>
   navigationRef.addListener('state', listener);
@@ -42,20 +40,24 @@ export function Gate(): ReactElement {
 
   if (onboarding) {
     return (
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator {...STACK_PROPS}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       </Stack.Navigator>
     );
   }
   // `getComponent` keeps a screen's code from being run until it is opened.
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator {...STACK_PROPS}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {forms.includes('CheckIn') && (
-        <Stack.Screen name="CheckIn" component={CheckInRoute} options={MODAL} />
+        <Stack.Screen name="CheckIn" component={CheckInRoute} options={layers.form} />
       )}
       {forms.includes('NoteEditor') && (
-        <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} options={MODAL} />
+        <Stack.Screen
+          name="NoteEditor"
+          getComponent={() => NoteEditorScreen}
+          options={layers.form}
+        />
       )}
       {allowed && (
         <>

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { layers } from '@/shared/navigation/layers';
 import type { Routes } from '@/shared/navigation/routes';
 import { usePalette } from '@/shared/theme/usePalette';
 import { focusScreenIfLost } from '@/shared/ui/focus';
@@ -13,7 +14,10 @@ import { hideToast } from '@/shared/ui/toast';
 import { linkingFrom } from './linking';
 
 export const Stack = createNativeStackNavigator<Routes>();
-export const STACK_OPTIONS = { headerShown: false };
+export const STACK_PROPS = {
+  screenOptions: { headerShown: false, ...layers.screen },
+  screenLayout: layers.layout,
+};
 export const navigationRef = createNavigationContainerRef<Routes>();
 
 const DOCUMENT_TITLE = { formatter: (): string => 'Food Hunger Diary' };

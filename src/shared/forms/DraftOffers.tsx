@@ -56,13 +56,14 @@ function DraftOffer<E extends Editable, V>({
 }
 
 /** Offers each form that was left unfinished, to finish or discard. */
-export function DraftOffers<E extends Editable, V>(props: Props<E, V>): ReactElement | null {
-  const { value = [] } = useCell(props.kind.drafts(useDiary()));
-  // The form that is open over this screen has a draft too.
-  if (!useIsFocused()) return null;
+export function DraftOffers<E extends Editable, V>(props: Props<E, V>): ReactElement {
+  const { value } = useCell(props.kind.drafts(useDiary()));
+  const [offered, setOffered] = useState<typeof value>();
+  // The offers stand still while a form is open over this screen, since it has a draft too.
+  if (useIsFocused() && offered !== value) setOffered(value);
   return (
     <>
-      {value.map((draft) => (
+      {offered?.map((draft) => (
         <DraftOffer key={draft.id} draft={draft} {...props} />
       ))}
     </>

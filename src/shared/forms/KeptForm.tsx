@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod/mini';
 import { useAction } from '@/shared/ui/useAction';
 import type { Editable, FormKind, FormSession } from './drafts';
 import { SaveButton } from './SaveButton';
@@ -10,8 +11,12 @@ interface Props<E extends Editable, V extends FieldValues, Valid> {
   kind: FormKind<E, V>;
   session: FormSession<E, V>;
   form: UseFormReturn<V, unknown, Valid>;
-  /** Resolves to true once the entry is written, which closes the form. */
-  onSave(valid: Valid): Promise<boolean>;
+  /** The one that the form's resolver checks. */
+  schema: z.ZodMiniType<Valid, V>;
+  /** Resolves to the entry once it is written, which closes the form, or to null if it is refused. */
+  onSave(valid: Valid): Promise<E | null>;
+  /** Called as the form closes, to say so on the screen beneath. */
+  onSaved(entry: E): void;
   /** Closes the form without a question, once its entry is deleted. */
   done?: boolean;
 }
@@ -22,7 +27,9 @@ export function KeptForm<E extends Editable, V extends FieldValues, Valid>({
   kind,
   session,
   form,
+  schema,
   onSave,
+  onSaved,
   done = false,
 }: Props<E, V, Valid>): ReactElement {
   const guard = useKeptForm(kind, session, form, noun);
@@ -31,13 +38,16 @@ export function KeptForm<E extends Editable, V extends FieldValues, Valid>({
 
   // The form stays on screen while it slides away, and can be tapped again.
   const saved = useRef(false);
-  const saving = useAction(() =>
-    form.handleSubmit(async (valid) => {
-      if (saved.current) return;
-      saved.current = await onSave(valid);
-      if (saved.current) guard.leave();
-    })(),
-  );
+  const saving = useAction(async () => {
+    if (saved.current) return;
+    const checked = schema.safeParse(form.getValues());
+    // Submitting redraws every field, which only a refusal needs, to show and focus its errors.
+    if (!checked.success) return form.handleSubmit(() => undefined)();
+    const entry = await onSave(checked.data);
+    if (!entry) return;
+    saved.current = true;
+    guard.leave(() => onSaved(entry));
+  });
   return (
     <>
       <SaveButton saving={saving} />

@@ -66,9 +66,10 @@ export function useKeptForm<E extends Editable, V extends FieldValues, Answers>(
 
   return {
     question: guard.question,
-    leave() {
-      void dropDraft();
-      guard.leave();
-    },
+    leave: (onClosing) =>
+      guard.leave(() => {
+        void dropDraft();
+        onClosing?.();
+      }),
   };
 }

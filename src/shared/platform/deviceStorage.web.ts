@@ -15,8 +15,7 @@ let withdrawRevision: (() => void) | undefined;
  * numbers its turn, in localStorage and as the name of a lock that it keeps, and the next
  * writer waits until its copy has reached that number.
  */
-async function catchUp(): Promise<number> {
-  const { held = [] } = await navigator.locks.query();
+async function catchUp({ held = [] }: LockManagerSnapshot): Promise<number> {
   const announced = held
     .filter(({ name }) => name?.startsWith(REVISION_LOCK))
     .map(({ name = '' }) => Number(name.slice(REVISION_LOCK.length)));
@@ -59,11 +58,17 @@ const acrossTabs: Lock = (work) =>
   new Promise((resolve, reject) => {
     navigator.locks
       .request(WRITE_LOCK, async () => {
-        const revision = await catchUp();
+        // With nobody waiting, the lock was already ours when that look was taken.
+        const early = await look;
+        const revision = await catchUp(
+          early.pending?.length ? await navigator.locks.query() : early,
+        );
         await work().then(resolve, reject);
         await announce(revision + 1);
       })
       .catch(reject);
+    // Asked straight behind the request, which spares a second trip to the browser.
+    const look = navigator.locks.query();
   });
 
 export const deviceStorage: DeviceStorage = {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLargeText } from '@/shared/theme/useLargeText';
 import { Text } from './Text';
@@ -20,7 +20,7 @@ export function Figure({ label, className, children }: Props): ReactElement {
 }
 
 /** A tile with one number, read out as "Label: 3". */
-export function Count({ label, value }: { label: string; value: number }): ReactElement {
+export const Count = memo(function Count({ label, value }: { label: string; value: number }) {
   return (
     <Figure
       label={`${label}: ${value}`}
@@ -32,7 +32,7 @@ export function Count({ label, value }: { label: string; value: number }): React
       </Text>
     </Figure>
   );
-}
+});
 
 export function Counts({ children }: { children: ReactNode }): ReactElement {
   return <View className="flex-row flex-wrap gap-2">{children}</View>;

@@ -11,12 +11,15 @@ export const outOfTabOrder = (skipped: boolean): { tabIndex?: 0 | -1 } => ({
   tabIndex: skipped ? -1 : 0,
 });
 
+const inReach = (element: Element): boolean =>
+  !element.closest('[aria-hidden=true]') && element.getClientRects().length > 0;
+
 /** When the focused control has left with its screen, the new screen's title takes over. */
 export function focusScreenIfLost(): void {
   requestAnimationFrame(() => {
     const focused = document.activeElement;
-    if (focused !== document.body && focused?.getClientRects().length) return;
-    const title = [...document.querySelectorAll('h1')].find(({ offsetParent }) => offsetParent);
+    if (focused && focused !== document.body && inReach(focused)) return;
+    const title = [...document.querySelectorAll('h1')].find(inReach);
     if (!title) return;
     title.tabIndex = -1;
     title.style.outline = 'none';

@@ -1,12 +1,13 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
+import { layers } from '@/shared/navigation/layers';
 import { Confirm } from './Dialog';
 
 export interface LeaveGuard {
   /** Render this: it is the question, while there is one. */
   question: ReactElement | null;
-  /** Leaves without asking, after a save. */
-  leave(): void;
+  /** Leaves without asking, after a save. `onClosing` takes what the screen beneath need not wait for. */
+  leave(onClosing?: () => void): void;
 }
 
 /** Asks before a changed form is closed, by its button, a swipe or the back key. */
@@ -16,6 +17,7 @@ export function useLeaveGuard(
   onDiscard?: () => Promise<unknown>,
 ): LeaveGuard {
   const navigation = useNavigation();
+  const lift = layers.useLift();
   const leaving = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
@@ -24,9 +26,14 @@ export function useLeaveGuard(
   );
 
   return {
-    leave() {
+    leave(onClosing) {
       leaving.current = true;
-      if (navigation.isFocused()) navigation.goBack();
+      const close = (): void => {
+        onClosing?.();
+        if (navigation.isFocused()) navigation.goBack();
+      };
+      if (navigation.isFocused()) lift(close);
+      else close();
     },
     question: held && (
       <Confirm

@@ -44,16 +44,15 @@ const CheckInBody = memo(function CheckInBody({ session, form, onSaved }: BodyPr
     [],
   );
 
-  async function save(checkIn: CheckIn): Promise<boolean> {
+  async function save(checkIn: CheckIn): Promise<Meal | null> {
     if (checkTime(checkIn.eatenAt, session, diary.clock.now())) {
       scrollTo(0);
       form.setFocus('eatenAt');
-      return false;
+      return null;
     }
     const meal = await saveMeal(diary, session, checkIn);
     haptics.saved();
-    onSaved(meal);
-    return true;
+    return meal;
   }
 
   return (
@@ -63,7 +62,15 @@ const CheckInBody = memo(function CheckInBody({ session, form, onSaved }: BodyPr
         <SheetBar title={session.original ? 'Edit check-in' : TITLE} onClose={navigation.goBack} />
       }
       footer={
-        <KeptForm noun="check-in" kind={checkInForm} session={session} form={form} onSave={save} />
+        <KeptForm
+          noun="check-in"
+          kind={checkInForm}
+          session={session}
+          form={form}
+          schema={checkInSchema}
+          onSave={save}
+          onSaved={onSaved}
+        />
       }
     >
       <WhenField control={control} session={session} />

@@ -77,12 +77,6 @@ function NoteForm({ session }: { session: NoteSession }): ReactElement {
   const { control } = form;
   const { original, openedAt } = session;
 
-  async function save(values: NoteValues): Promise<boolean> {
-    await saveNote(diary, session, values);
-    showToast({ message: 'Note saved' });
-    return true;
-  }
-
   return (
     <Sheet
       top={<SheetBar title={original ? 'Note' : 'New note'} onClose={navigation.goBack} />}
@@ -92,7 +86,9 @@ function NoteForm({ session }: { session: NoteSession }): ReactElement {
           kind={noteForm}
           session={session}
           form={form}
-          onSave={save}
+          schema={noteFormSchema}
+          onSave={(values) => saveNote(diary, session, values)}
+          onSaved={() => showToast({ message: 'Note saved' })}
           done={deleted}
         />
       }

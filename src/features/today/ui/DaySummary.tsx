@@ -15,7 +15,7 @@ import { Card } from '@/shared/ui/Card';
 import { Figure } from '@/shared/ui/Figure';
 import { Text } from '@/shared/ui/Text';
 
-function Numeral({
+const Numeral = memo(function Numeral({
   count,
   noun,
   accent,
@@ -23,7 +23,7 @@ function Numeral({
   count: number | string;
   noun: string;
   accent?: boolean;
-}): ReactElement {
+}) {
   return (
     <View className="items-center">
       <Text variant="display" tone={accent ? 'accent' : 'ink'}>
@@ -34,7 +34,7 @@ function Numeral({
       </Text>
     </View>
   );
-}
+});
 
 const MealCounter = memo(function MealCounter({ day }: { day: Day }) {
   const { entries, readiness } = useEntries(mealStore(useDiary()), day);

@@ -17,17 +17,14 @@ import { Text } from '@/shared/ui/Text';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-function WindowState({
-  fasting,
-  onPress,
-}: {
-  fasting: FastingChoice;
-  onPress(): void;
-}): ReactElement {
-  const formats = useFormats();
+interface EatenProps {
+  opened: number;
+  closes: number;
+  inWindow: boolean;
+}
+
+function EatenInWindow({ opened, closes, inWindow }: EatenProps): ReactElement | null {
   const zone = useZone();
-  const now = useMinute();
-  const { inWindow, nextChange, opened, closes } = fastingAt(fasting, zone, now);
   // A day either side, for meals that were logged in another zone.
   const { entries } = useEntries(
     mealStore(useDiary()),
@@ -39,6 +36,28 @@ function WindowState({
   );
   const split = tallyMeals(eaten).inWindow;
 
+  if (split.hunger + split.closing + split.other === 0) return null;
+  return (
+    <View className="gap-2 px-4 pb-2.5">
+      <Text variant="caption" tone="muted">
+        {inWindow ? 'Eaten in this window' : 'Eaten in the last window'}
+      </Text>
+      <WindowSplitFigures split={split} />
+    </View>
+  );
+}
+
+function WindowState({
+  fasting,
+  onPress,
+}: {
+  fasting: FastingChoice;
+  onPress(): void;
+}): ReactElement {
+  const formats = useFormats();
+  const zone = useZone();
+  const now = useMinute();
+  const { inWindow, nextChange, opened, closes } = fastingAt(fasting, zone, now);
   const title = inWindow ? 'Window open' : 'Fasting';
   const left = `${formats.duration(nextChange - now)} left`;
   const change = inWindow ? 'closes' : 'opens';
@@ -53,14 +72,7 @@ function WindowState({
         spoken={`${title}. ${left} · window ${change} at ${at}`}
         onPress={onPress}
       />
-      {split.hunger + split.closing + split.other > 0 && (
-        <View className="gap-2 px-4 pb-2.5">
-          <Text variant="caption" tone="muted">
-            {inWindow ? 'Eaten in this window' : 'Eaten in the last window'}
-          </Text>
-          <WindowSplitFigures split={split} />
-        </View>
-      )}
+      <EatenInWindow opened={opened} closes={closes} inWindow={inWindow} />
     </>
   );
 }
