@@ -71,8 +71,11 @@ test('two tabs saving at once keep every meal and drink', async ({ page, context
     const until = async (holds) => {
       while (!holds()) await new Promise((next) => setTimeout(next));
     };
+    let taps = 0;
     window.tap = async (name) => {
       await until(() => find(name));
+      // Some taps come with a finger, which asks for the lock ahead, and some as from a keyboard.
+      if ((taps += 1) % 3 > 0) find(name).dispatchEvent(new PointerEvent('pointerdown'));
       find(name).click();
     };
     window.gone = (name) => until(() => !find(name));
@@ -105,6 +108,19 @@ test('two tabs saving at once keep every meal and drink', async ({ page, context
     await expect(tab.getByText('Unfinished')).toHaveCount(0);
   }
   expect(await storedEntries(page, 'meals')).toHaveLength(2 * ROUNDS);
+});
+
+test('a finger left down in one tab holds up no save in another', async ({ page, context }) => {
+  await signUpAt(page, NOON);
+  const other = await context.newPage();
+  await other.goto('/');
+  await button(other, 'Log eating').click();
+  await answer(other);
+
+  await page.getByRole('heading', { name: 'Today' }).hover();
+  await page.mouse.down();
+  await button(other, 'Save').click();
+  await expect(figure(page, '1 mindful, 0 automatic')).toBeVisible();
 });
 
 test('an error while drawing leads to a calm screen that can export', async ({ page }) => {

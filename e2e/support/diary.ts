@@ -17,9 +17,12 @@ export const storedEntries = (page, kind) =>
     `^user/[^/]+/${kind}/`,
   );
 
-/** Screens beneath the one in front stay in the page, hidden. */
+/** Other tabs stay in the page, hidden, and so do screens beneath the one in front, covered. */
 export const shownText = (page, text) =>
-  page.getByText(text, { exact: true }).filter({ visible: true });
+  page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .and(page.locator(':not([aria-hidden=true] *)'));
 
 export const mealRows = (page) => page.getByRole('button', { name: /^(Meal|Snack) at / });
 

@@ -170,6 +170,22 @@ describe('an unfinished check-in', () => {
     ]);
   });
 
+  test('stays on offer beneath another check-in, whose own draft is never offered', async () => {
+    const first = await begin({ now: '2026-03-09T08:15Z' });
+    first.unmount();
+    await renderApp({ disk: first.disk, now: '2026-03-09T12:00Z' });
+    const offers = () =>
+      screen
+        .getAllByText(/^Unfinished/, { includeHiddenElements: true })
+        .map(({ props }) => props.children);
+
+    await press('Log eating');
+    await answerAll();
+    expect(offers()).toEqual(['Unfinished check-in: Today, 08:15']);
+    await press('Save');
+    expect(offers()).toEqual(['Unfinished check-in: Today, 08:15']);
+  });
+
   test('asks before it is closed, and leaves nothing once discarded', async () => {
     const app = await begin();
     await press('Close');
