@@ -2,6 +2,25 @@ import { answer, button, figure, logMeal, signUp } from './support/app';
 import { mealRows, shownText, storedEntries } from './support/diary';
 import { expect, test } from './support/test';
 
+/** Allows for gradients, which are dithered anew each time they are drawn. */
+async function expectSamePicture(page, ...pictures) {
+  const largestDifference = await page.evaluate(
+    async (files) => {
+      const [first, second] = await Promise.all(
+        files.map(async (bytes) => {
+          const image = await createImageBitmap(new Blob([bytes]));
+          const canvas = new OffscreenCanvas(image.width, image.height).getContext('2d');
+          canvas.drawImage(image, 0, 0);
+          return canvas.getImageData(0, 0, image.width, image.height).data;
+        }),
+      );
+      return first.reduce((most, value, at) => Math.max(most, Math.abs(value - second[at])), 0);
+    },
+    pictures.map((picture) => new Uint8Array(picture)),
+  );
+  expect(largestDifference).toBeLessThan(8);
+}
+
 test('nothing of a covered screen shows through, or can be reached by keyboard', async ({
   page,
 }) => {
@@ -12,7 +31,7 @@ test('nothing of a covered screen shows through, or can be reached by keyboard',
 
   const covered = await page.screenshot({ animations: 'disabled' });
   const style = '[aria-hidden=true]:has([role=tablist]) { display: none !important }';
-  expect(covered.equals(await page.screenshot({ animations: 'disabled', style }))).toBe(true);
+  await expectSamePicture(page, covered, await page.screenshot({ animations: 'disabled', style }));
 
   const reached = new Set();
   for (let step = 0; step < 12; step += 1) {
@@ -22,6 +41,17 @@ test('nothing of a covered screen shows through, or can be reached by keyboard',
   expect(reached).toContain('Back');
   expect(reached).not.toContain('Log eating');
   expect(reached).not.toContain('Today');
+});
+
+test('a press leaves no mark around the floating button', async ({ page }) => {
+  // Low enough for Today to scroll beneath it.
+  await page.setViewportSize({ width: 390, height: 480 });
+  await signUp(page);
+  const before = await page.screenshot();
+  await button(page, 'Log eating').click({ delay: 150 });
+  await button(page, 'Close').click();
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeFocused();
+  await expectSamePicture(page, before, await page.screenshot());
 });
 
 test.describe('between the write and the closing of a form', () => {

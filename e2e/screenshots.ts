@@ -15,7 +15,7 @@ for (const [viewName, view] of Object.entries(VIEWS)) {
         const hidden = await page.evaluate(() =>
           Math.max(
             0,
-            ...[...document.querySelectorAll('div')].map((box) =>
+            ...[...document.querySelectorAll('div:not([aria-hidden=true] *)')].map((box) =>
               getComputedStyle(box).overflowY === 'auto' ? box.scrollHeight - box.clientHeight : 0,
             ),
           ),
