@@ -117,7 +117,7 @@ test('a finger left down in one tab holds up no save in another', async ({ page,
   await button(other, 'Log eating').click();
   await answer(other);
 
-  await page.getByRole('heading', { name: 'Today' }).hover();
+  await button(page, '+250 ml').hover();
   await page.mouse.down();
   await button(other, 'Save').click();
   await expect(figure(page, '1 mindful, 0 automatic')).toBeVisible();

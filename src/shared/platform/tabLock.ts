@@ -73,8 +73,10 @@ export function createTabLock(): Lock {
   let reserved: Promise<EndTurn> | undefined;
 
   // A turn takes two trips to the browser, which fit into the time that a finger is down.
-  function reserve(): void {
-    if (reserved) return;
+  function reserve({ target }: PointerEvent): void {
+    // Other controls show their result first, and a write that came sooner would delay it.
+    const onButton = target instanceof Element && target.closest('[role=button]');
+    if (reserved || !onButton) return;
     const turn = takeTurn();
     // A refusal matters only to the write that takes this turn.
     const granted = turn.catch(() => undefined);
