@@ -33,10 +33,21 @@ export default {
     fontFamily: mapped(typefaces, (family) => [family, 'system-ui', 'sans-serif']),
     borderRadius: { full: '9999px', ...mapped(radii, (radius) => `${radius}px`) },
   },
-  // `font-medium` names a typeface here, and must not thicken it as well.
-  corePlugins: { fontWeight: false },
-  // Otherwise every element carries some fifty unused variables, which slow each restyle.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: {
+    // `font-medium` names a typeface here, and must not thicken it as well.
+    fontWeight: false,
+    // Used or not, these put some forty variables on every element, which slow each restyle.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+  },
   plugins: [
     plugin(({ addBase }) =>
       addBase({
