@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 
+import { HOUR_MS } from '@/shared/time/units';
 import { AccountService } from './accounts/accountService';
 import { AccountStore } from './accounts/accountStore';
 import { createPasswordHasher } from './accounts/passwords';
@@ -15,7 +16,7 @@ import { resetMail } from './mail/resetMail';
 import { addPageRoutes } from './pages/pageRoutes';
 import { Refusal } from './refusal';
 import { isProduction, type Settings } from './settings';
-import { HOUR, type Clock } from './time';
+import type { Clock } from './clock';
 
 interface RunningServer {
   port: number;
@@ -47,7 +48,7 @@ export async function startServer(
   });
 
   const sweep = (): void => background.later(() => sweepExpired(database, now()));
-  const sweeper = setInterval(sweep, HOUR);
+  const sweeper = setInterval(sweep, HOUR_MS);
   app.addHook('onClose', async () => {
     clearInterval(sweeper);
     await background.settled();

@@ -1,7 +1,7 @@
 import type { Credentials, SignedInReply, TrialReply } from '@/features/account/domain/api';
 
 import { Refusal } from '../refusal';
-import type { Clock } from '../time';
+import type { Clock } from '../clock';
 import type { Account, AccountStore, Session } from './accountStore';
 import { refuseCommonPassword, type PasswordHasher } from './passwords';
 import type { RateLimiter } from './rateLimiter';

@@ -2,16 +2,17 @@ import { randomUUID } from 'node:crypto';
 
 import { sql, type Expression, type SelectQueryBuilder } from 'kysely';
 
+import { DAY_MS, MINUTE_MS } from '@/shared/time/units';
 import { isPostgres, unflushed } from '../database/dialects';
 import type { Database, Tables } from '../database/tables';
-import { DAY, MINUTE, type Clock } from '../time';
+import type { Clock } from '../clock';
 import { digest, newToken } from './tokens';
 
 export const RESET_LINK_MINUTES = 30;
-export const RESET_LINK_LIFE = RESET_LINK_MINUTES * MINUTE;
-const SESSION_LIFE = 365 * DAY;
-const KNOWN_ADDRESS_LIFE = 90 * DAY;
-const DELETION_MEMORY = 30 * DAY;
+export const RESET_LINK_LIFE = RESET_LINK_MINUTES * MINUTE_MS;
+const SESSION_LIFE = 365 * DAY_MS;
+const KNOWN_ADDRESS_LIFE = 90 * DAY_MS;
+const DELETION_MEMORY = 30 * DAY_MS;
 
 /** Not `*`: a newer instance that adds a column would break this one's prepared queries. */
 const ACCOUNT_COLUMNS = ['id', 'email', 'password_hash', 'created_at', 'trial_started_at'] as const;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import { DAY_MS, HOUR_MS } from '@/shared/time/units';
 import { sweepExpired } from '../database/tables';
 import { countOf, diarist, guess, statuses, times } from '../testing/client';
 import {
@@ -8,7 +9,6 @@ import {
   onEachDatabase,
   POSTGRES_URL,
 } from '../testing/harness';
-import { DAY, HOUR } from '../time';
 import { AccountStore } from './accountStore';
 
 onEachDatabase((createSite) => {
@@ -88,7 +88,7 @@ onEachDatabase((createSite) => {
       [364, 200],
       [365, 401],
     ]) {
-      site.wait(days * DAY);
+      site.wait(days * DAY_MS);
       expect((await server.trial(token)).status).toBe(status);
     }
   });
@@ -99,7 +99,7 @@ onEachDatabase((createSite) => {
     ['9999-12-31T23:59:59Z', '2027-03-09T13:00:00.000Z'],
   ])('holds a trial start of %s between the creation and now', async (reported, held) => {
     const token = await signUp();
-    site.wait(HOUR);
+    site.wait(HOUR_MS);
     expect((await server.trial(token, reported)).body).toEqual({
       trialStartedAt: held,
       serverTime: '2027-03-09T13:00:00.000Z',
@@ -108,7 +108,7 @@ onEachDatabase((createSite) => {
 
   it('gives simultaneous trial reports one start', async () => {
     const token = await signUp();
-    site.wait(HOUR);
+    site.wait(HOUR_MS);
     const answers = await Promise.all(
       times(9, (n) => server.trial(token, `2027-03-09T12:0${n}:00Z`)),
     );
@@ -127,7 +127,7 @@ onEachDatabase((createSite) => {
     expect(await statuses([server.logIn(), server.deleteAccount(other.token)])).toEqual([401, 401]);
 
     await signUp();
-    site.wait(30 * DAY - 1);
+    site.wait(30 * DAY_MS - 1);
     expect((await server.deleteAccount(token)).status).toBe(204);
     expect((await server.logIn()).status).toBe(200);
     site.wait(1);
@@ -146,7 +146,7 @@ onEachDatabase((createSite) => {
   it('sweeps what has expired, and nothing else', async () => {
     await signUp();
     await server.resetToken();
-    await sweepExpired(await site.connect(), site.now() + DAY);
+    await sweepExpired(await site.connect(), site.now() + DAY_MS);
     const counts = Object.entries(await site.dump()).map(([table, rows]) => [table, rows.length]);
     expect(Object.fromEntries(counts)).toEqual({
       accounts: 1,

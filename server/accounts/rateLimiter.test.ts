@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { HOUR_MS, MINUTE_MS } from '@/shared/time/units';
 import { countOf, diarist, guess, statuses, times } from '../testing/client';
 import { eventually, onEachDatabase, tokenIn } from '../testing/harness';
-import { HOUR, MINUTE } from '../time';
 
 const HOME = '192.0.2.1';
 const CAFE = '192.0.2.2';
@@ -20,7 +20,7 @@ onEachDatabase((createSite) => {
     const answers = await statuses(times(61, (index) => server.signUp(person(index))));
     expect([countOf(answers, 201), countOf(answers, 429)]).toEqual([60, 1]);
     expect((await server.from(CAFE).signUp()).status).toBe(201);
-    site.wait(HOUR);
+    site.wait(HOUR_MS);
     expect((await server.signUp(person(99))).status).toBe(201);
   });
 
@@ -42,7 +42,7 @@ onEachDatabase((createSite) => {
       const { status, headers, body } = await server.logIn();
       expect([status, headers['retry-after']]).toEqual([429, seconds]);
       expect(body.message).toBe(`Too many tries. Try again in ${seconds / 60} minutes.`);
-      site.wait(5 * MINUTE);
+      site.wait(5 * MINUTE_MS);
     }
     expect((await server.logIn()).status).toBe(200);
     expect((await server.logIn()).status).toBe(200);
@@ -89,7 +89,7 @@ onEachDatabase((createSite) => {
       expect([countOf(answers, 202), countOf(answers, 429)]).toEqual([3, 2]);
     }
     const token = tokenIn(readFileSync(await eventually(() => server.mailFiles()[2]), 'utf8'));
-    site.wait(30 * MINUTE - 1);
+    site.wait(30 * MINUTE_MS - 1);
     expect((await server.askReset()).headers['retry-after']).toBe('1');
     expect((await server.finishReset(token, 'quiet amber field')).status).toBe(204);
   });

@@ -1,19 +1,20 @@
 import { sql } from 'kysely';
 
+import { HOUR_MS, MINUTE_MS } from '@/shared/time/units';
 import { unflushed } from '../database/dialects';
 import type { Database } from '../database/tables';
 import { Refusal } from '../refusal';
 import type { Settings } from '../settings';
-import { HOUR, MINUTE, type Clock } from '../time';
+import type { Clock } from '../clock';
 import { RESET_LINK_LIFE } from './accountStore';
 import { digest } from './tokens';
 
 const WINDOWS = {
-  SIGNUPS_PER_ADDRESS: HOUR,
-  LOGINS_PER_ADDRESS: 15 * MINUTE,
-  LOGINS_PER_ACCOUNT_AND_ADDRESS: 15 * MINUTE,
-  LOGINS_PER_ACCOUNT: HOUR,
-  RESETS_PER_ADDRESS: HOUR,
+  SIGNUPS_PER_ADDRESS: HOUR_MS,
+  LOGINS_PER_ADDRESS: 15 * MINUTE_MS,
+  LOGINS_PER_ACCOUNT_AND_ADDRESS: 15 * MINUTE_MS,
+  LOGINS_PER_ACCOUNT: HOUR_MS,
+  RESETS_PER_ADDRESS: HOUR_MS,
   // No longer than a link lives: if a stranger uses these up, a working link is in the inbox.
   RESETS_PER_ACCOUNT: RESET_LINK_LIFE,
 };
@@ -28,7 +29,7 @@ export interface RateLimiter {
 }
 
 function throttled(waitMs: number): Refusal {
-  const minutes = Math.ceil(waitMs / MINUTE);
+  const minutes = Math.ceil(waitMs / MINUTE_MS);
   return new Refusal('throttled', {
     message: `Too many tries. Try again in ${minutes === 1 ? 'a minute' : `${minutes} minutes`}.`,
     retryAfterSeconds: Math.ceil(waitMs / 1000),

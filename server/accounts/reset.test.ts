@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@/shared/time/units';
 import { countOf, diarist, statuses, times } from '../testing/client';
 import { onEachDatabase } from '../testing/harness';
-import { MINUTE } from '../time';
 
 const renewed = { ...diarist, password: 'quiet amber field' };
 
@@ -33,8 +33,8 @@ onEachDatabase((createSite) => {
   });
 
   it.each([
-    [30 * MINUTE - 1, 204],
-    [30 * MINUTE, 410],
+    [30 * MINUTE_MS - 1, 204],
+    [30 * MINUTE_MS, 410],
   ])('answers a link that is %i ms old with %i', async (age, status) => {
     const token = await server.resetToken();
     site.wait(age);

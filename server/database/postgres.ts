@@ -1,8 +1,8 @@
 import { PostgresDialect, type Dialect, type PostgresPoolClient } from 'kysely';
 import { Pool, TypeOverrides, types, type PoolClient } from 'pg';
 
+import { MINUTE_MS } from '@/shared/time/units';
 import { digest } from '../accounts/tokens';
-import { MINUTE } from '../time';
 
 const CONNECT_PATIENCE_MS = 5000;
 
@@ -23,7 +23,7 @@ export function postgresDialect(
     connectionString,
     types: timesAsNumbers,
     connectionTimeoutMillis: CONNECT_PATIENCE_MS,
-    idleTimeoutMillis: 4 * MINUTE,
+    idleTimeoutMillis: 4 * MINUTE_MS,
     keepAlive: true,
   });
   // Unheard, either event would end the process. The pool replaces the connection by itself.
