@@ -14,7 +14,7 @@ async function axeViolations(page) {
   );
 }
 
-/** Runs in the page: targets under 44 points, and anything that sticks out of the screen. */
+/** Runs in the page: targets under 44 points, what sticks out, and what is left no room to scroll. */
 function layoutFaults() {
   const shown = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
   const nameOf = (element) =>
@@ -31,7 +31,14 @@ function layoutFaults() {
       const { left, right } = element.getBoundingClientRect();
       return left < -0.5 || right > innerWidth + 0.5;
     });
+  const squeezed = [...document.querySelectorAll('div')].filter(
+    (box) =>
+      getComputedStyle(box).overflowY === 'auto' &&
+      shown(box) &&
+      box.clientHeight < Math.min(box.scrollHeight, 88),
+  );
   return [
+    ...squeezed.map((e) => `squeezed to ${e.clientHeight}: ${nameOf(e)}`),
     ...small.map((e) => `small: ${nameOf(e)}`),
     ...cutOff.map((e) => `cut off: ${nameOf(e)}`),
   ];

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { answer, button, figure, logMeal, MINDFUL, openTab, radio } from './support/app';
 import { mealRows, signUpAt, storedEntries } from './support/diary';
+import { breakCalendar, fillStorage } from './support/faults';
 import { expect, test } from './support/test';
 
 const NOON = '2026-03-09T12:00:00Z';
@@ -13,24 +14,14 @@ async function exported(page) {
 
 test('a full store keeps the form, and Retry saves once there is room', async ({ page }) => {
   await signUpAt(page, NOON);
-  await page.evaluate(() => {
-    let filler = '';
-    for (let size = 2 ** 23; size >= 1; size /= 2) {
-      try {
-        localStorage.setItem('filler', filler + 'x'.repeat(size));
-        filler += 'x'.repeat(size);
-      } catch {
-        // Past the quota: try half as much.
-      }
-    }
-  });
+  const makeRoom = await fillStorage(page);
   await button(page, 'Log eating').click();
   await answer(page);
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('no storage space left');
   for (const name of MINDFUL) await expect(radio(page, name)).toBeChecked();
 
-  await page.evaluate(() => localStorage.removeItem('filler'));
+  await makeRoom();
   await button(page, 'Retry').click();
   await expect(figure(page, '1 mindful, 0 automatic')).toBeVisible();
 });
@@ -126,19 +117,12 @@ test('a finger left down in one tab holds up no save in another', async ({ page,
 test('an error while drawing leads to a calm screen that can export', async ({ page }) => {
   await signUpAt(page, NOON);
   await logMeal(page);
-  await page.evaluate(() => {
-    const working = Intl.DateTimeFormat;
-    window.repair = () => (Intl.DateTimeFormat = working);
-    Intl.DateTimeFormat = function (locale, options) {
-      if (options?.month === 'long' && options.year) throw new Error('A fault for this test');
-      return new working(locale, options);
-    };
-  });
+  const repair = await breakCalendar(page);
   await openTab(page, 'Calendar');
   await expect(page.getByText('Your diary is still on this device')).toBeVisible();
   expect((await exported(page)).meals).toHaveLength(1);
 
-  await page.evaluate(() => void window.repair());
+  await repair();
   await button(page, 'Retry').click();
   await openTab(page, 'Today');
   await expect(mealRows(page)).toHaveCount(1);

@@ -18,11 +18,10 @@ export const storedEntries = (page, kind) =>
   );
 
 /** Other tabs stay in the page, hidden, and so do screens beneath the one in front, covered. */
-export const shownText = (page, text) =>
-  page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .and(page.locator(':not([aria-hidden=true] *)'));
+export const inFront = (locator) =>
+  locator.filter({ visible: true }).and(locator.page().locator(':not([aria-hidden=true] *)'));
+
+export const shownText = (page, text) => inFront(page.getByText(text, { exact: true }));
 
 export const mealRows = (page) => page.getByRole('button', { name: /^(Meal|Snack) at / });
 

@@ -12,6 +12,8 @@ import {
   AUTOMATIC,
   MINDFUL,
 } from './app';
+import { inFront } from './diary';
+import { breakCalendar, fillStorage } from './faults';
 import { seed } from './seed';
 
 const EVENING = new Date('2026-03-19T19:30:00Z');
@@ -22,8 +24,7 @@ const tap = async (page, ...names) => {
       .first()
       .click();
 };
-const see = (page, text) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+const see = (page, text) => expect(inFront(page.getByText(text)).first()).toBeVisible();
 
 /** Twelve weeks of entries, up to the present moment. */
 function fillTwelveWeeks(diary) {
@@ -190,6 +191,42 @@ const TOURS = {
     await page.clock.fastForward(73 * 60 * 60 * 1000);
     await expect(button(page, 'Retry')).toBeVisible();
     await look('paywall-unverified');
+  },
+
+  async 'when things fail or take long'(page, look) {
+    await signUp(page);
+    await tap(page, 'Log eating');
+    const makeRoom = await fillStorage(page);
+    await answer(page, ['Hunger 2, barely hungry', 'Satisfied', 'Physical hunger']);
+    await see(page, /higher means hungrier/);
+    await look('check-in-scale-hint');
+    await tap(page, 'Save');
+    await see(page, /no storage space left/);
+    await look('check-in-not-saved');
+    await makeRoom();
+    await tap(page, 'Retry');
+
+    const repair = await breakCalendar(page);
+    await openTab(page, 'Calendar');
+    await see(page, 'Your diary is still on this device');
+    await look('drawing-error');
+    await repair();
+    await tap(page, 'Retry');
+
+    await openTab(page, 'Settings');
+    await tap(page, 'See plans', 'Restore');
+    await see(page, /^No (active )?(subscription|purchase)/);
+    await look('paywall-nothing-restored');
+    await tap(page, 'Close');
+
+    await setTestStore(page, 'End trial', 'Slow');
+    await tap(page, /^Subscribe/);
+    await expect(button(page, 'Restore')).toBeDisabled();
+    await look('paywall-buying');
+    await expect(button(page, 'Log eating')).toBeVisible();
+    await page.clock.fastForward(73 * 60 * 60 * 1000);
+    await see(page, 'This takes a few seconds at most.');
+    await look('paywall-checking');
   },
 };
 

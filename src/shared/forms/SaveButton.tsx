@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/shared/ui/Button';
-import { Notice } from '@/shared/ui/Notice';
+import { FooterProblem } from '@/shared/ui/Notice';
 import type { Action } from '@/shared/ui/useAction';
 
 /** A form's Save, with the reason and Retry when the write has failed. */
@@ -8,10 +8,7 @@ export function SaveButton({ saving }: { saving: Action<[]> }): ReactElement {
   return (
     <>
       {!!saving.failure && (
-        <Notice
-          kind="problem"
-          message={`Not saved. ${saving.failure} Your answers are still here.`}
-        />
+        <FooterProblem message={`Not saved. ${saving.failure} Your answers are still here.`} />
       )}
       <Button label={saving.failure ? 'Retry' : 'Save'} busy={saving.busy} onPress={saving.run} />
     </>

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useLargeText } from '@/shared/theme/useLargeText';
 import { usePalette } from '@/shared/theme/usePalette';
-import { announce } from './focus';
+import { announce, outOfTabOrder } from './focus';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -47,6 +47,15 @@ export function Notice({ message, kind = 'calm', icon, children }: NoticeProps):
       </View>
       {!!children && <View className="flex-row flex-wrap justify-end gap-2">{children}</View>}
     </View>
+  );
+}
+
+/** A problem in a pinned footer. At large text it scrolls, so that the form stays in view. */
+export function FooterProblem({ message }: { message: string }): ReactElement {
+  return (
+    <ScrollView className="max-h-40 grow-0 rounded-row" {...outOfTabOrder(false)}>
+      <Notice kind="problem" message={message} />
+    </ScrollView>
   );
 }
 

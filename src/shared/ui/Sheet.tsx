@@ -15,15 +15,17 @@ interface SheetProps {
   footer?: ReactNode;
   /** The tab bar already keeps clear of the home bar. */
   inTab?: boolean;
+  /** At large text, such a footer scrolls with the rest, since it would leave no room to read. */
+  tallFooter?: boolean;
   scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** A white sheet rising over the gradient: onboarding, the paywall and the forms. */
-export function Sheet({ top, footer, inTab, scrollRef, children }: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement {
+  const { top, footer, inTab, tallFooter, scrollRef, children } = props;
   const { bottom } = useSafeAreaInsets();
-  // Large buttons above the tab bar would leave no room to read.
-  const pinned = !(useLargeText() && inTab);
+  const pinned = !(useLargeText() && tallFooter);
   return (
     <Page>
       <View className="-mb-10 bg-header pb-10">
@@ -33,7 +35,7 @@ export function Sheet({ top, footer, inTab, scrollRef, children }: SheetProps): 
       <View className="flex-1 overflow-hidden rounded-t-sheet bg-card">
         <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...outOfTabOrder(false)}>
           <View
-            style={{ paddingBottom: 20 + (footer || inTab ? 0 : bottom) }}
+            style={{ paddingBottom: 20 + ((pinned && footer) || inTab ? 0 : bottom) }}
             className="gap-4 px-5 pt-5"
           >
             {children}

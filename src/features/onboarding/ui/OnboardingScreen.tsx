@@ -15,7 +15,7 @@ import { useGoalInput } from '@/features/water/ui/useGoalInput';
 import { useDiary, useToday } from '@/shared/diary/hooks';
 import { Button, IconButton } from '@/shared/ui/Button';
 import { Meter } from '@/shared/ui/Meter';
-import { Notice } from '@/shared/ui/Notice';
+import { FooterProblem, Notice } from '@/shared/ui/Notice';
 import { Sheet, SheetIntro } from '@/shared/ui/Sheet';
 import { Text } from '@/shared/ui/Text';
 import { useAction } from '@/shared/ui/useAction';
@@ -80,9 +80,7 @@ export function OnboardingScreen(): ReactElement {
       }
       footer={
         <>
-          {!!leaveStep.failure && (
-            <Notice kind="problem" message={`Not saved. ${leaveStep.failure}`} />
-          )}
+          {!!leaveStep.failure && <FooterProblem message={`Not saved. ${leaveStep.failure}`} />}
           <View className="flex-row items-center gap-3">
             {step > 0 && (
               <IconButton

@@ -125,7 +125,7 @@ export function Paywall({ onClose }: { onClose?(): void }): ReactElement {
   );
 
   return (
-    <Sheet inTab={!onClose} top={top} footer={footer}>
+    <Sheet tallFooter inTab={!onClose} top={top} footer={footer}>
       <SheetIntro level={2} {...introOf(access)} />
       <StorageNotice />
       {pending && (
