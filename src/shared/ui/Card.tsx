@@ -14,11 +14,14 @@ interface Props {
   children: ReactNode;
 }
 
+/** A browser then moves the card without drawing it again. The margin leaves room for focus rings. */
+const SELF_CONTAINED = 'web:[contain:content] web:[overflow-clip-margin:4px]';
+
 export function Card({ title, aside, flush, hero, className = '', children }: Props): ReactElement {
   return (
     <View
       style={shadows.card}
-      className={`bg-card ${hero ? 'rounded-hero' : 'rounded-row'} ${flush ? 'py-1.5' : 'gap-3 p-4'} ${className}`}
+      className={`bg-card ${hero ? 'rounded-hero' : 'rounded-row'} ${flush ? 'py-1.5' : 'gap-3 p-4'} ${SELF_CONTAINED} ${className}`}
     >
       {title !== undefined && (
         <View

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Platform, Text as NativeText, type TextProps } from 'react-native';
 
 const VARIANTS = {
@@ -32,13 +32,14 @@ interface Props extends TextProps {
   level?: 1 | 2;
 }
 
-export function Text({
+/** Memoised, since most of a redrawn card's words have not changed. */
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'ink',
   level,
   className = '',
   ...rest
-}: Props): ReactElement {
+}: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -51,4 +52,4 @@ export function Text({
       className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
     />
   );
-}
+});
