@@ -20,7 +20,7 @@ function Layer({ children }: { children: ReactElement }): ReactElement {
     <div
       ref={element}
       inert={!onTop && !wasOnTop}
-      className="absolute inset-0 flex flex-col bg-page [contain:strict] [will-change:opacity]"
+      className="absolute inset-0 flex flex-col bg-page web:[contain:strict] web:[will-change:opacity]"
     >
       <LayerElement value={element}>{children}</LayerElement>
     </div>
