@@ -1,16 +1,10 @@
-import { readFile } from 'node:fs/promises';
+import { exported } from './support/access';
 import { answer, button, figure, logMeal, MINDFUL, openTab, radio } from './support/app';
 import { mealRows, signUpAt, storedEntries } from './support/diary';
 import { breakCalendar, fillStorage } from './support/faults';
 import { expect, test } from './support/test';
 
 const NOON = '2026-03-09T12:00:00Z';
-
-async function exported(page) {
-  const download = page.waitForEvent('download');
-  await button(page, 'Export data').click();
-  return JSON.parse(await readFile(await (await download).path(), 'utf8'));
-}
 
 test('a full store keeps the form, and Retry saves once there is room', async ({ page }) => {
   await signUpAt(page, NOON);

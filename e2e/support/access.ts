@@ -41,11 +41,15 @@ export const storeAnswers = (page, simulation) =>
     await expect(radio(page, simulation)).toBeChecked();
   });
 
-export async function exportFromSettings(page) {
-  await openTab(page, 'Settings');
+export async function exported(page) {
   const download = page.waitForEvent('download');
   await button(page, 'Export data').click();
   return JSON.parse(await readFile(await (await download).path(), 'utf8'));
+}
+
+export async function exportFromSettings(page) {
+  await openTab(page, 'Settings');
+  return exported(page);
 }
 
 export async function signOut(page) {
