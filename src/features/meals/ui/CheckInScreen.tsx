@@ -33,7 +33,7 @@ interface BodyProps extends Saved {
   form: UseFormReturn<CheckInValues, unknown, CheckIn>;
 }
 
-/** Memoised, because `useForm` redraws its owner on mount and on Save, and each field follows itself. */
+/** Memoised: `useForm` redraws its owner on mount and on a refused Save, and each field follows itself. */
 const CheckInBody = memo(function CheckInBody({ session, form, onSaved }: BodyProps) {
   const diary = useDiary();
   const navigation = useNavigation();
